@@ -1,0 +1,31 @@
+const shipsModernSyntax = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@fortawesome/react-native-fontawesome',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  reporters: ['default', '<rootDir>/dev/testing/skipReporter.js'],
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['src/transit', 'src/i18n', 'data', 'pipeline', 'dev'],
+      testMatch: ['**/*.test.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      roots: ['src'],
+      testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/src/(transit|i18n)/'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      transformIgnorePatterns: [`node_modules/(?!(${shipsModernSyntax.join('|')})/)`],
+    },
+  ],
+};
