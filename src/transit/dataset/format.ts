@@ -1,0 +1,119 @@
+import * as v from 'valibot';
+import { DAY_MINUTES } from '../clock';
+import { MODES } from '../model';
+import { VERSION_PATTERN } from './version';
+
+/** Raised when an app that knows only the previous format would misread the file. */
+export const FORMAT = 1;
+const MAX_STATIONS = 4000;
+
+const text = v.pipe(v.string(), v.nonEmpty(), v.maxLength(400));
+const texts = v.array(text);
+const index = v.pipe(v.number(), v.integer(), v.minValue(0));
+const indexes = v.array(index);
+const minutes = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2 * DAY_MINUTES));
+const degrees = (limit: number) => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
+
+export const versionSchema = v.pipe(v.string(), v.regex(VERSION_PATTERN));
+export const bilingualSchema = v.object({ en: text, id: text });
+
+export const lineSchema = v.object({
+  id: text,
+  mode: v.picklist(MODES),
+  /** The letters on the line's chip. */
+  code: text,
+  name: text,
+  /** The name in Indonesian, where it differs. */
+  nameId: v.optional(text),
+  colour: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i)),
+  stationIds: v.pipe(texts, v.minLength(2)),
+  /** Each starts at the station where it leaves the line. */
+  branches: v.array(texts),
+  oneWay: v.optional(v.array(v.object({ stationId: text, towardsId: text }))),
+  /** A train that runs through `passingId` is signed "via" `signedId`. */
+  vias: v.optional(v.array(v.object({ passingId: text, signedId: text }))),
+  /**
+   * Directions that are not simply an end of `stationIds`. The first applies whose `along` has the
+   * train's station and next stop in that order, and whose `ifCallingAt` has a stop still to come.
+   */
+  headings: v.optional(v.array(v.object({ along: texts, ifCallingAt: v.optional(texts), towardsId: text }))),
+});
+
+/** Any train, or one of this line, in one of these directions, whose previous stop is one of these. */
+const trainMatch = v.object({
+  lineId: v.optional(text),
+  towards: v.optional(texts),
+  from: v.optional(texts),
+});
+
+/** A rider sees the steps of every guide for their change or walk, in the dataset's order. */
+export const guideSchema = v.object({
+  /** From where to where: a station twice for a change, two stations for a walk. */
+  places: v.array(v.tuple([text, text])),
+  steps: v.array(
+    v.object({
+      ...bilingualSchema.entries,
+      /** Shown if any of these fits the trains that the rider gets off and on. Null is no train. */
+      when: v.optional(v.array(v.object({ off: v.nullish(trainMatch), on: v.nullish(trainMatch) }))),
+    }),
+  ),
+});
+
+/** One day type's trains of a pattern, in order of departure. */
+const trains = v.object({
+  /** Minutes since the train before, and since midnight for the first. */
+  gaps: v.array(minutes),
+  /** Which of the pattern's `timings` each keeps. */
+  timings: indexes,
+  /** For each section, the trains' numbers joined by commas. Empty where there are none. */
+  numbers: v.array(v.string()),
+  /** The trains that a later one with the same stops ahead gets past. */
+  overtaken: indexes,
+});
+
+const pattern = v.object({
+  /** One for each number that the train runs under. Each starts where the one before ends. */
+  sections: v.pipe(
+    v.array(v.object({ line: index, stations: v.pipe(indexes, v.minLength(2)) })),
+    v.nonEmpty(),
+  ),
+  /** Minutes from each call to the next, across sections: the wait between two is one entry. */
+  timings: v.array(v.array(minutes)),
+  weekday: trains,
+  weekend: trains,
+});
+
+export const datasetSchema = v.object({
+  format: v.literal(FORMAT),
+  version: versionSchema,
+  estimated: v.boolean(),
+  credit: v.array(bilingualSchema),
+  holidays: v.array(v.pipe(v.string(), v.isoDate())),
+  stations: v.pipe(
+    v.array(
+      v.object({
+        id: text,
+        name: text,
+        lat: degrees(90),
+        lon: degrees(180),
+        change: minutes,
+        aliases: v.optional(texts),
+      }),
+    ),
+    v.nonEmpty(),
+    v.maxLength(MAX_STATIONS),
+  ),
+  unserved: v.array(v.object({ name: text, useIds: texts })),
+  lines: v.array(lineSchema),
+  walks: v.array(v.object({ from: index, to: index, minutes })),
+  guides: v.array(guideSchema),
+  patterns: v.array(pattern),
+  /** The only stations where a search needs to try a change of train. */
+  hubs: indexes,
+  /** Stations where riding away and coming back can beat changing on the spot. */
+  turnbacks: indexes,
+});
+
+export type DatasetFile = v.InferOutput<typeof datasetSchema>;
+export type Pattern = v.InferOutput<typeof pattern>;
+export type TrainMatch = v.InferOutput<typeof trainMatch>;

@@ -1,0 +1,71 @@
+import { dayOfDate, dayTypeOf, type Day } from '../clock';
+import type { DayType, Line, Station } from '../model';
+import { buildSchedule, type Schedule } from '../search/schedule';
+import type { DatasetFile } from './format';
+
+export interface Dataset {
+  file: DatasetFile;
+  version: string;
+  estimated: boolean;
+  stations: Station[];
+  lines: Line[];
+  holidays: ReadonlySet<Day>;
+  /** A station's place in `stations`, which is how the planner names it. */
+  stationIndex: ReadonlyMap<string, number>;
+  /** Nothing where an update has removed the station. */
+  findStation(id: string | undefined): Station | undefined;
+  /** For ids that come from this dataset. */
+  station(id: string): Station;
+  line(id: string): Line;
+  /** The trains of a service day, laid out for searching when first asked for. */
+  scheduleOn(day: Day): Schedule;
+}
+
+function known<T>(value: T | undefined, id: string): T {
+  if (value === undefined) throw new Error(`"${id}" is not in this dataset.`);
+  return value;
+}
+
+/** Takes a file that the builder made or `checkDataset` has passed. */
+export function openDataset(file: DatasetFile): Dataset {
+  const stationIndex = new Map<string, number>();
+  const stations = file.stations.map(({ id, name, lat, lon, aliases }, index): Station => {
+    stationIndex.set(id, index);
+    return { id, name, lat, lon, aliases: aliases ?? [], modes: [], lineIds: [] };
+  });
+  const findStation = (id = '') => {
+    const index = stationIndex.get(id);
+    return index === undefined ? undefined : stations[index];
+  };
+  const station = (id: string) => known(findStation(id), id);
+  file.lines.forEach(line =>
+    line.stationIds.concat(...line.branches).forEach(id => {
+      const { lineIds, modes } = station(id);
+      if (!lineIds.includes(line.id)) lineIds.push(line.id);
+      if (!modes.includes(line.mode)) modes.push(line.mode);
+    }),
+  );
+  const holidays = new Set(file.holidays.map(dayOfDate));
+  const schedules: Partial<Record<DayType, Schedule>> = {};
+
+  return {
+    file,
+    version: file.version,
+    estimated: file.estimated,
+    stations,
+    lines: file.lines,
+    holidays,
+    stationIndex,
+    findStation,
+    station,
+    line: id =>
+      known(
+        file.lines.find(line => line.id === id),
+        id,
+      ),
+    scheduleOn(day) {
+      const dayType = dayTypeOf(day, holidays);
+      return (schedules[dayType] ??= buildSchedule(file, dayType));
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import type * as v from 'valibot';
+import type { bilingualSchema, guideSchema, lineSchema } from './dataset/format';
+
+export const MODES = ['KRL', 'MRT', 'LRT'] as const;
+export type Mode = (typeof MODES)[number];
+
+export const inModeOrder = (modes: readonly Mode[]): Mode[] => MODES.filter(mode => modes.includes(mode));
+
+export const DAY_TYPES = ['weekday', 'weekend'] as const;
+export type DayType = (typeof DAY_TYPES)[number];
+
+/** "HH:MM" of a service day, so the 00:22 after midnight is "24:22". */
+export type ServiceTime = string;
+
+export type Bilingual = v.InferOutput<typeof bilingualSchema>;
+export type Line = v.InferOutput<typeof lineSchema>;
+export type Guide = v.InferOutput<typeof guideSchema>;
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+export interface Station extends Position {
+  id: string;
+  name: string;
+  aliases: string[];
+  modes: Mode[];
+  lineIds: string[];
+}
+
+export interface Trip {
+  id: string;
+  /** Empty where the operator publishes none. */
+  trainNo: string;
+  lineId: string;
+  dayType: DayType;
+  stops: { stationId: string; time: ServiceTime }[];
+  /** The id of the trip that this train goes on as, with its riders aboard. */
+  continuesAs?: string;
+}
+
+/** Two stations that some train serves one after the other, and its shortest run between them. */
+export interface Edge {
+  fromId: string;
+  toId: string;
+  lineId: string;
+  minutes: number;
+}
+
+/** The minutes on foot between two trains: a change where both ids are equal, else a walk. */
+export interface Link {
+  fromId: string;
+  toId: string;
+  minutes: number;
+}
+
+/** What the front of a train and the platform signs say. */
+export interface TrainSign {
+  lineId: string;
+  trainNo: string;
+  /** The id of the station that the platform signs name for this way. */
+  direction: string;
+  destinationId: string;
+  viaId?: string;
+}
+
+export interface Departure extends TrainSign {
+  stationId: string;
+  time: ServiceTime;
+  dayType: DayType;
+}
+
+/** A line id is missing at an end of the journey, where there is no train on that side. */
+export interface Transfer {
+  stationId: string;
+  toStationId: string;
+  fromLineId?: string;
+  toLineId?: string;
+  walkMinutes: number;
+  /** The steps in Indonesian. Both lists are empty where the dataset has no guidance. */
+  stepsId: string[];
+  stepsEn: string[];
+}
