@@ -1,0 +1,43 @@
+export const en = {
+  title: 'Nearest station',
+  askTitle: 'Use your location?',
+  askText:
+    'Sambung needs your location once, to find the nearest KRL station. It stays on this phone and is never stored or sent.',
+  agree: 'Continue',
+  notNow: 'Not now',
+  locating: 'Finding where you are…',
+  deniedTitle: 'Location permission denied',
+  deniedText: 'Allow location for Sambung in your phone’s settings, or choose a station by name.',
+  offTitle: 'Location is switched off',
+  offText: 'Switch on location in your phone’s settings, then try again.',
+  noFixTitle: 'Could not get location',
+  noFixText: 'GPS is weak indoors and underground. Try again under open sky.',
+  openSettings: 'Open settings',
+  outside: 'You are outside the network: the nearest station is over 50 km away.',
+  straightLine: 'KRL stations, by distance in a straight line.',
+  decimalMark: '.',
+  useAsOrigin: 'Use as origin',
+  viewTimetable: 'View timetable',
+};
+
+export const id: typeof en = {
+  title: 'Stasiun terdekat',
+  askTitle: 'Gunakan lokasi Anda?',
+  askText:
+    'Sambung memerlukan lokasi Anda sekali saja untuk mencari stasiun KRL terdekat. Lokasi tetap di ponsel ini, tidak disimpan, dan tidak dikirim.',
+  agree: 'Lanjutkan',
+  notNow: 'Nanti saja',
+  locating: 'Mencari lokasi Anda…',
+  deniedTitle: 'Izin lokasi ditolak',
+  deniedText: 'Izinkan lokasi untuk Sambung di pengaturan ponsel, atau pilih stasiun dari namanya.',
+  offTitle: 'Lokasi sedang nonaktif',
+  offText: 'Aktifkan lokasi di pengaturan ponsel, lalu coba lagi.',
+  noFixTitle: 'Lokasi tidak dapat ditemukan',
+  noFixText: 'Sinyal GPS lemah di dalam gedung dan di bawah tanah. Coba lagi di tempat terbuka.',
+  openSettings: 'Buka pengaturan',
+  outside: 'Anda berada di luar jaringan: stasiun terdekat berjarak lebih dari 50 km.',
+  straightLine: 'Stasiun KRL, menurut jarak garis lurus.',
+  decimalMark: ',',
+  useAsOrigin: 'Jadikan stasiun asal',
+  viewTimetable: 'Lihat jadwal',
+};

@@ -1,0 +1,31 @@
+export const en = {
+  tab: 'Plan',
+  title: 'Where to?',
+  from: 'From',
+  to: 'To',
+  depart: 'Depart',
+  chooseOrigin: 'Choose origin',
+  chooseDestination: 'Choose destination',
+  swap: 'Swap origin and destination',
+  modes: 'Travel by',
+  find: 'Find route',
+  sameStation: 'Origin and destination are the same. Change one of them.',
+  offline: 'Works offline · Timetable {{version}}',
+  offlineEstimated: 'Works offline · Estimated times (version {{version}})',
+};
+
+export const id: typeof en = {
+  tab: 'Rute',
+  title: 'Mau ke mana?',
+  from: 'Dari',
+  to: 'Ke',
+  depart: 'Berangkat',
+  chooseOrigin: 'Pilih stasiun asal',
+  chooseDestination: 'Pilih stasiun tujuan',
+  swap: 'Tukar asal dan tujuan',
+  modes: 'Moda',
+  find: 'Cari rute',
+  sameStation: 'Stasiun asal dan tujuan sama. Ganti salah satunya.',
+  offline: 'Bisa tanpa internet · Jadwal {{version}}',
+  offlineEstimated: 'Bisa tanpa internet · Waktu perkiraan (versi {{version}})',
+};
