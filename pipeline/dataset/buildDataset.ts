@@ -1,0 +1,59 @@
+import { checkDataset } from '../../src/transit/dataset/check';
+import { FORMAT, type DatasetFile } from '../../src/transit/dataset/format';
+import { ESTIMATED_VERSION } from '../../src/transit/dataset/version';
+import { DAY_TYPES } from '../../src/transit/model';
+import { buildSchedule } from '../../src/transit/search/schedule';
+import { edgesOf, type Feed } from '../feed';
+import type { Network } from '../network';
+import { findHubs } from './hubs';
+import { markOvertaken } from './overtaking';
+import { groupRuns, packPattern } from './patterns';
+import { findTurnbacks } from './turnbacks';
+
+function indexer(items: { id: string }[], where: string) {
+  const indexes = new Map(items.map((item, index) => [item.id, index]));
+  return (id: string) => {
+    const index = indexes.get(id);
+    if (index === undefined) throw new Error(`The timetable names "${id}", which ${where} does not have.`);
+    return index;
+  };
+}
+
+/** The same input gives the same file. Where the feed gives minutes on foot, they replace the network's. */
+export function buildDataset(network: Network, feed: Omit<Feed, 'date'>, version: string): DatasetFile {
+  const stationOf = indexer(network.stations, 'data/stations.ts');
+  const lineOf = indexer(network.lines, 'data/lines.ts');
+  const links = new Map([...network.links, ...feed.links].map(link => [`${link.fromId} ${link.toId}`, link]));
+
+  const file = checkDataset({
+    format: FORMAT,
+    version,
+    estimated: version === ESTIMATED_VERSION,
+    credit: network.credit,
+    holidays: [...new Set([...network.holidays, ...feed.holidays])].sort(),
+    stations: network.stations.map(({ aliases, ...station }) => ({
+      ...station,
+      change: links.get(`${station.id} ${station.id}`)?.minutes,
+      ...(aliases.length > 0 && { aliases }),
+    })),
+    unserved: network.unserved,
+    lines: network.lines,
+    walks: [...links.values()]
+      .filter(link => link.fromId !== link.toId)
+      .map(({ fromId, toId, minutes }) => ({ from: stationOf(fromId), to: stationOf(toId), minutes })),
+    guides: network.guides,
+    patterns: groupRuns(feed.trips).map(runs => packPattern(runs, lineOf, stationOf)),
+    hubs: [],
+    turnbacks: findTurnbacks([...links.values()], edgesOf(feed.trips)).map(stationOf),
+  });
+
+  const schedules = DAY_TYPES.map(dayType => buildSchedule(file, dayType));
+  schedules.forEach(markOvertaken);
+  return {
+    ...file,
+    hubs: findHubs(
+      schedules,
+      file.walks.map(walk => walk.from),
+    ),
+  };
+}

@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+import { relative } from 'node:path';
+import type { DatasetFile } from '../../src/transit/dataset/format';
+import { ESTIMATED_VERSION, versionOf } from '../../src/transit/dataset/version';
+import { estimateFeed } from '../estimates/estimate';
+import { readFeed } from '../gtfs/readFeed';
+import { network } from '../network';
+import { RECORDED_FEED, REFRESHED_FEED } from '../paths';
+import { buildDataset } from './buildDataset';
+
+/** The feed named by the setting, else the pipeline's last, else the recorded one. */
+export const findFeed = (): string | undefined =>
+  process.env.SAMBUNG_GTFS || [REFRESHED_FEED, RECORDED_FEED].find(existsSync);
+
+/** Builds from a feed if there is one, and never falls back from a broken one. `source` says what was used. */
+export function buildLocalDataset(folder = findFeed()): { file: DatasetFile; source: string } {
+  if (folder === undefined) {
+    return {
+      file: buildDataset(network, estimateFeed(), ESTIMATED_VERSION),
+      source:
+        'ESTIMATED times from data/service.csv, as there is no feed. `npm run data:refresh` gets exact ones.',
+    };
+  }
+  const feed = readFeed(folder);
+  const differing = feed.links.filter(
+    link =>
+      !network.links.some(
+        ours => ours.fromId === link.fromId && ours.toId === link.toId && ours.minutes === link.minutes,
+      ),
+  );
+  const caveat =
+    differing.length > 0
+      ? ` Its transfers.txt overrides ${differing.length} of the times in data/interchanges.ts.`
+      : '';
+  return {
+    file: buildDataset(network, feed, versionOf(feed.date, 0)),
+    source: `Exact times from ${relative('.', folder)}.${caveat}`,
+  };
+}

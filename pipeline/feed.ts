@@ -1,0 +1,25 @@
+import { fromServiceTime } from '../src/transit/clock';
+import type { Edge, Link, Trip } from '../src/transit/model';
+
+/** A timetable of the whole network, wherever it came from. */
+export interface Feed {
+  /** "YYYY-MM-DD". */
+  date: string;
+  trips: Trip[];
+  /** Holidays and minutes on foot that the feed itself lists. */
+  holidays: string[];
+  links: Link[];
+}
+
+export function edgesOf(trips: Trip[]): Edge[] {
+  const edges = new Map<string, Edge>();
+  for (const { lineId, stops } of trips) {
+    stops.slice(1).forEach(({ stationId: toId, time }, i) => {
+      const fromId = stops[i].stationId;
+      const minutes = fromServiceTime(time) - fromServiceTime(stops[i].time);
+      const key = `${lineId} ${fromId} ${toId}`;
+      if (minutes < (edges.get(key)?.minutes ?? Infinity)) edges.set(key, { fromId, toId, lineId, minutes });
+    });
+  }
+  return [...edges.values()];
+}

@@ -1,0 +1,35 @@
+import { credit } from '../data/credit';
+import { guides } from '../data/guides';
+import { holidays } from '../data/holidays';
+import { changeMinutes, USUAL_CHANGE_MINUTES, walks } from '../data/interchanges';
+import { lines } from '../data/lines';
+import { stationRows, unserved } from '../data/stations';
+import type { DatasetFile } from '../src/transit/dataset/format';
+import type { Link, Station } from '../src/transit/model';
+
+/** All that a dataset holds besides its trains. */
+export interface Network extends Pick<DatasetFile, 'credit' | 'holidays' | 'unserved' | 'lines' | 'guides'> {
+  stations: Omit<Station, 'modes' | 'lineIds'>[];
+  /** Each station's change time, and each walk in both directions. */
+  links: Link[];
+}
+
+export const network: Network = {
+  credit,
+  holidays,
+  unserved,
+  lines,
+  guides,
+  stations: stationRows.map(([id, name, lat, lon, ...aliases]) => ({ id, name, lat, lon, aliases })),
+  links: [
+    ...stationRows.map(([id]) => ({
+      fromId: id,
+      toId: id,
+      minutes: changeMinutes[id] ?? USUAL_CHANGE_MINUTES,
+    })),
+    ...walks.flatMap(([one, other, minutes]) => [
+      { fromId: one, toId: other, minutes },
+      { fromId: other, toId: one, minutes },
+    ]),
+  ],
+};

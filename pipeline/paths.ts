@@ -1,0 +1,11 @@
+import { resolve } from 'node:path';
+
+const fromRoot = (path: string) => resolve(__dirname, '..', path);
+
+/** The operators' records: other people's data, read in place and never committed. */
+export const RECORDS = fromRoot('../shared/records');
+export const RECORDED_FEED = resolve(RECORDS, 'gtfs');
+/** Where `npm run data:refresh` leaves its feed. */
+export const REFRESHED_FEED = fromRoot('generated/gtfs');
+export const BUNDLED_DATASET = fromRoot('generated/dataset.json');
+export const SETTINGS_FILE = fromRoot('.env');
