@@ -1,0 +1,3 @@
+export { Dialog } from './Dialog';
+export { Overlay } from './Overlay';
+export { Sheet } from './Sheet';

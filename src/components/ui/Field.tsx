@@ -1,0 +1,53 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius, size, space, themedStyles, typeScale, useColours } from '../../theme';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  value: string;
+  maxLength: number;
+  error?: string;
+}
+
+export function Field({ label, error, ...input }: Props) {
+  const styles = useStyles();
+  return (
+    <Stack gap="xs">
+      <Row spread wrap>
+        <Text type="caption" ink="label">
+          {label}
+        </Text>
+        <Text type="caption" ink="quiet" tabular>
+          {input.value.length}/{input.maxLength}
+        </Text>
+      </Row>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={useColours().quiet}
+        style={[styles.input, input.multiline && styles.tall, error !== undefined && styles.wrong]}
+        {...input}
+      />
+      {error !== undefined && (
+        <Text type="caption" ink="error" role="alert">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  input: {
+    ...typeScale.input,
+    minHeight: size.action,
+    padding: space.s + space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.quiet,
+    color: colours.text,
+    backgroundColor: colours.card,
+  },
+  tall: { minHeight: 3 * size.action, textAlignVertical: 'top' },
+  wrong: { borderColor: colours.error },
+}));

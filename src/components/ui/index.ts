@@ -1,0 +1,13 @@
+export { Badge, NumberDot } from './Badge';
+export { Button, IconButton } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { Choices } from './Choices';
+export { EmptyState } from './EmptyState';
+export { Field } from './Field';
+export { Icon, IconTile, type Glyph } from './Icon';
+export { Row, Stack } from './Layout';
+export { LinkCard } from './LinkCard';
+export { Notice, type Action } from './Notice';
+export { Text } from './Text';
+export { Touch } from './Touch';

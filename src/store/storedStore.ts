@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+import { create } from 'zustand';
+import { services } from '../services';
+
+export type StorageTrouble = 'unreadable' | 'notSaved';
+
+/** The latest trouble that the rider has not been told of. */
+export const useStorageTrouble = create<{ trouble?: StorageTrouble }>(() => ({}));
+
+interface RecordSpec<T> {
+  key: string;
+  /** Of the stored format. Raising it needs a migration of every released one. */
+  version: number;
+  schema: v.GenericSchema<unknown, T>;
+  initial: T;
+  /** Rescues what it can from data of this version that fails the schema. */
+  salvage?(data: unknown): T;
+}
+
+/** The items of `data[field]` that pass a schema, for a list whose neighbours should outlive one bad item. */
+export function soundItems<T>(data: unknown, field: string, item: v.GenericSchema<unknown, T>): T[] {
+  const list = v.safeParse(v.object({ [field]: v.array(v.unknown()) }), data);
+  const results = list.success ? list.output[field].map(entry => v.safeParse(item, entry)) : [];
+  return results.flatMap(result => (result.success ? [result.output] : []));
+}
+
+const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.unknown() }));
+
+/** A zustand store that is kept as one versioned record. Reads and writes happen one at a time, in order. */
+export function storedStore<T extends object>({ key, version, schema, initial, salvage }: RecordSpec<T>) {
+  const store = create<T>(() => initial);
+  let isRead = false;
+  /** Changes made before the record could be read, to be made again on top of it. */
+  let early: ((state: T) => Partial<T>)[] = [];
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function inTurn(job: () => Promise<void>): Promise<void> {
+    const turn = queue.then(job);
+    queue = Promise.allSettled([turn]);
+    return turn;
+  }
+
+  async function decode(text: string): Promise<T> {
+    const record = v.safeParse(envelope, text);
+    const data = record.success && record.output.version === version ? record.output.data : undefined;
+    const parsed = v.safeParse(schema, data);
+    if (parsed.success) return parsed.output;
+    const rescued = salvage?.(data) ?? initial;
+    await services().storage.write(`${key}.unreadable.${services().now()}`, text);
+    await write(rescued);
+    useStorageTrouble.setState({ trouble: 'unreadable' });
+    return rescued;
+  }
+
+  async function read() {
+    const text = await services().storage.read(key);
+    const stored = text === null ? initial : await decode(text);
+    store.setState(
+      early.reduce((state, change) => ({ ...state, ...change(state) }), stored),
+      true,
+    );
+    early = [];
+    isRead = true;
+  }
+
+  const write = (data: T) => services().storage.write(key, JSON.stringify({ version, data }));
+
+  const reporting = (trouble: StorageTrouble, work: Promise<void>) =>
+    work.then(
+      () => true,
+      () => {
+        useStorageTrouble.setState({ trouble });
+        return false;
+      },
+    );
+
+  return Object.assign(store, {
+    /** Reads the record into the store. A failure is reported, and the next write reads again first. */
+    load(): Promise<boolean> {
+      isRead = false;
+      return reporting('unreadable', inTurn(read));
+    },
+
+    /** Shows a change at once, then saves it. A failure is reported to the rider, and gives false. */
+    update(change: (state: T) => Partial<T>): Promise<boolean> {
+      if (!isRead) early.push(change);
+      store.setState(change);
+      return reporting(
+        'notSaved',
+        inTurn(async () => {
+          if (!isRead) await read();
+          await write(store.getState());
+        }),
+      );
+    },
+
+    /** Saves a change, and only then shows it. A failure rejects and changes nothing. */
+    commit: (change: (state: T) => Partial<T>): Promise<void> =>
+      inTurn(async () => {
+        if (!isRead) await read();
+        const patch = change(store.getState());
+        await write({ ...store.getState(), ...patch });
+        store.setState(patch);
+      }),
+  });
+}
