@@ -1,0 +1,8 @@
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/app/App';
+import { createPhoneServices } from './src/platform';
+import { provideServices } from './src/services';
+
+provideServices(createPhoneServices());
+AppRegistry.registerComponent(name, () => App);

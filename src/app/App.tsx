@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { i18n } from '../i18n';
+import { Shell } from './Shell';
+import { restoreState } from './start';
+
+/** Draws nothing until the settings are read, so that no frame has the wrong theme or language. */
+export function App() {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    restoreState().then(() => setRestored(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>{restored && <Shell />}</I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

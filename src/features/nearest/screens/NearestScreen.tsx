@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { Page, StackScreen } from '../../../components/common';
+import { Dialog } from '../../../components/modals';
+import { Text } from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/types';
+import { services } from '../../../services';
+import { setLocatedOrigin } from '../../plan';
+import { useFinder } from '../hooks/useFinder';
+import { Failure, Locating, Results } from './NearestScreen.view';
+
+export function NearestScreen({ navigation }: ScreenProps<'Nearest'>) {
+  const { t } = useTranslation();
+  const { state, find } = useFinder();
+
+  function startFrom(stationId: string) {
+    setLocatedOrigin(stationId);
+    navigation.goBack();
+  }
+
+  function content() {
+    if (state === 'starting') return null;
+    if (state === 'locating') return <Locating />;
+    if (state === 'explaining') {
+      return (
+        <Dialog
+          title={t('nearest.askTitle')}
+          confirm={{ label: t('nearest.agree'), onPress: find }}
+          dismiss={{ label: t('nearest.notNow'), onPress: () => navigation.goBack() }}
+        >
+          <Text ink="label">{t('nearest.askText')}</Text>
+        </Dialog>
+      );
+    }
+    if (typeof state === 'string') {
+      return <Failure failure={state} onRetry={find} onOpenSettings={services().locator.openSettings} />;
+    }
+    return (
+      <Results
+        nearby={state}
+        onUseAsOrigin={startFrom}
+        onViewTimetable={stationId => navigation.navigate('StationTimetable', { stationId })}
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={t('nearest.title')}>
+      <Page>{content()}</Page>
+    </StackScreen>
+  );
+}

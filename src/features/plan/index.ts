@@ -1,0 +1,2 @@
+export { PlanScreen } from './screens/PlanScreen';
+export { loadRoute, restorePlanForm, setLocatedOrigin, setModes } from './usePlanForm';

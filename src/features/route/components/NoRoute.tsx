@@ -1,0 +1,19 @@
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui';
+import type { Mode } from '../../../transit/model';
+
+export function NoRoute({ needed, onSwitchOn }: { needed: Mode[]; onSwitchOn(modes: Mode[]): void }) {
+  const { t } = useTranslation();
+  const modes = needed.join(t('route.and'));
+  return (
+    <EmptyState
+      glyph={faRoute}
+      title={t('route.none')}
+      text={modes ? t('route.needs', { modes }) : t('route.noTrains')}
+      action={
+        modes ? { label: t('route.switchOn', { modes }), onPress: () => onSwitchOn(needed) } : undefined
+      }
+    />
+  );
+}

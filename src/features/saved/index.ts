@@ -1,0 +1,3 @@
+export { BookmarkToggle } from './components/BookmarkToggle';
+export { SavedScreen } from './screens/SavedScreen';
+export { useBookmarks } from './useBookmarks';

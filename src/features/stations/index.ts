@@ -1,0 +1,3 @@
+export { StationGone } from './components/StationGone';
+export { StationPicker } from './components/StationPicker';
+export { useRecentStations } from './useRecentStations';

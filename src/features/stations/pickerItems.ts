@@ -1,0 +1,50 @@
+import { dotted, type Wording } from '../../i18n/wording';
+import type { Line, Station } from '../../transit/model';
+
+export interface HeadingItem {
+  key: string;
+  title: string;
+  line?: Line;
+}
+
+export interface StationItem {
+  key: string;
+  station: Station;
+  insteadOf?: string;
+}
+
+export type PickerItem = HeadingItem | StationItem;
+
+/** The list before anything is typed: recent stations, then each line's in order. */
+export function browsingItems(wording: Wording, recentIds: string[]): PickerItem[] {
+  const { dataset } = wording;
+  function group(heading: HeadingItem, ids: string[]): PickerItem[] {
+    const stations = [...new Set(ids)].flatMap(id => dataset.findStation(id) ?? []);
+    return stations.length === 0
+      ? []
+      : [heading, ...stations.map(station => ({ key: heading.key + station.id, station }))];
+  }
+  return [
+    ...group({ key: 'recent', title: wording.t('stations.recent') }, recentIds),
+    ...dataset.lines.flatMap(line =>
+      group({ key: line.id, title: wording.line(line.id), line }, line.stationIds.concat(...line.branches)),
+    ),
+  ];
+}
+
+/** What could send a rider to the wrong place: the mode, a namesake, a one-way stop, a linked station. */
+export function stationNote(wording: Wording, { station, insteadOf }: Omit<StationItem, 'key'>): string {
+  const { t, dataset } = wording;
+  if (insteadOf) return t('stations.insteadOf', { name: insteadOf });
+  const namesake = wording.namesakeOf(station);
+  const oneWay = dataset.lines.flatMap(line => line.oneWay ?? []).find(call => call.stationId === station.id);
+  const linked = dataset.file.walks
+    .filter(walk => dataset.stations[walk.from] === station)
+    .map(walk => dataset.stations[walk.to]);
+  return dotted(
+    station.modes.join('/'),
+    namesake && !linked.includes(namesake) && t('stations.notThe', { mode: namesake.modes.join('/') }),
+    oneWay && t('stations.oneWay', { station: dataset.station(oneWay.towardsId).name }),
+    linked.length > 0 && t('stations.walkTo', { stations: linked.map(wording.withMode).join(', ') }),
+  );
+}

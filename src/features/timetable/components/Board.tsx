@@ -1,0 +1,83 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { LineChip } from '../../../components/common';
+import { Choices, EmptyState, Notice, Stack, Text } from '../../../components/ui';
+import { dotted, type Wording } from '../../../i18n/wording';
+import { space } from '../../../theme';
+import { boardFrom, type BoardRow } from '../../../transit/board';
+import { dayOf, type Minute } from '../../../transit/clock';
+import type { Station } from '../../../transit/model';
+import { whenText, type When } from '../../time';
+import { DepartureRow } from './DepartureRow';
+
+interface Props {
+  /** Scrolls with the list, which large text would otherwise leave no room for. */
+  form: ReactNode;
+  wording: Wording;
+  station: Station;
+  when: When;
+  now: Minute;
+}
+
+export function Board({ form, wording, station, when, now }: Props) {
+  const { t, dataset } = wording;
+  const at = when === 'now' ? now : when;
+  const [filter, setFilter] = useState<{ stationId: string; lineId?: string }>();
+  const lineId = filter?.stationId === station.id ? filter.lineId : undefined;
+  const board = useMemo(() => boardFrom(dataset, station.id, at), [dataset, station, at]);
+  const rows = useMemo(() => board.filter(row => !lineId || row.lineId === lineId), [board, lineId]);
+
+  const list = useRef<FlashListRef<BoardRow>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [station.id, when]);
+
+  const lines = station.lineIds.map(id => ({
+    value: id,
+    label: wording.shortLine(id),
+    leading: <LineChip line={dataset.line(id)} />,
+  }));
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      contentContainerStyle={styles.list}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Stack gap="s" style={styles.header}>
+          {form}
+          {lines.length > 1 && (
+            <Choices
+              scrolls
+              label={t('timetable.line')}
+              options={[{ value: undefined, label: t('timetable.all') }, ...lines]}
+              value={lineId}
+              onChange={id => setFilter({ stationId: station.id, lineId: id })}
+            />
+          )}
+          {dataset.estimated && <Notice text={t('common.estimated')} />}
+          <Text type="caption" ink="quiet">
+            {dotted(whenText(wording, when, now), t('timetable.notLive'))}
+          </Text>
+        </Stack>
+      }
+      renderItem={({ item, index }) => (
+        <DepartureRow
+          wording={wording}
+          row={item}
+          askedDay={dayOf(at)}
+          first={index === 0}
+          last={index === rows.length - 1}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState glyph={faClock} title={t('timetable.noTrainsTitle')} text={t('timetable.noTrainsText')} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.m },
+  header: { paddingBottom: space.s },
+});

@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { LineChip } from '../../../components/common';
+import { Row, Stack, Text } from '../../../components/ui';
+import { dotted, type Wording } from '../../../i18n/wording';
+import { radius, space, themedStyles } from '../../../theme';
+import type { BoardRow } from '../../../transit/board';
+import type { Day } from '../../../transit/clock';
+import { signText } from '../../../transit/guidance';
+
+interface Props {
+  wording: Wording;
+  row: BoardRow;
+  askedDay: Day;
+  first: boolean;
+  last: boolean;
+}
+
+export const DepartureRow = memo(({ wording, row, askedDay, first, last }: Props) => {
+  const styles = useStyles();
+  const { t, dataset } = wording;
+  const time = wording.time(row.at);
+  const mark = wording.dayShift(row.at, askedDay);
+  const sign = signText(dataset, row);
+  const direction = wording.directionAndNumber(row);
+  return (
+    <Row
+      wrap
+      accessible
+      role="group"
+      aria-label={dotted(time, mark, wording.line(row.lineId), t('route.to', { sign }), direction)}
+      style={[styles.row, first && styles.first, last && styles.last]}
+    >
+      <Stack>
+        <Text type="value" tabular>
+          {time}
+        </Text>
+        {mark !== undefined && (
+          <Text type="tag" ink="caution">
+            {mark}
+          </Text>
+        )}
+      </Stack>
+      <LineChip line={dataset.line(row.lineId)} />
+      <Stack style={styles.train}>
+        <Text type="value">{sign}</Text>
+        <Text type="caption" ink="quiet">
+          {direction}
+        </Text>
+      </Stack>
+    </Row>
+  );
+});
+
+const useStyles = themedStyles(colours => ({
+  row: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  // Where large text leaves less than this, the train goes under its time.
+  train: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+}));

@@ -1,0 +1,1 @@
+export { StationTimetableScreen, TimetableScreen } from './screens/TimetableScreen';

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { NearestScreen } from '../features/nearest';
+import { PlanScreen } from '../features/plan';
+import { RouteScreen } from '../features/route';
+import { SavedScreen } from '../features/saved';
+import { AboutScreen, SettingsScreen } from '../features/settings';
+import { StationTimetableScreen, TimetableScreen } from '../features/timetable';
+import { TabBar } from './TabBar';
+import type { StackParams, TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function Tabs() {
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Plan" component={PlanScreen} />
+      <Tab.Screen name="Timetable" component={TimetableScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: useReducedMotion() ? 'none' : 'default' }}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="RouteResult" component={RouteScreen} />
+      <Stack.Screen name="StationTimetable" component={StationTimetableScreen} />
+      <Stack.Screen name="Nearest" component={NearestScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,60 @@
+import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touch } from '../components/ui';
+import { size, space, themedStyles } from '../theme';
+import type { TabParams } from './types';
+
+const TABS = {
+  Plan: { glyph: faRoute, label: 'plan.tab' },
+  Timetable: { glyph: faClock, label: 'timetable.title' },
+  Saved: { glyph: faBookmark, label: 'saved.title' },
+} as const;
+
+/** Unlike the library's bar, this one grows with the rider's text size. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const { glyph, label } = TABS[name as keyof TabParams];
+        const ink = index === state.index ? 'accent' : 'quiet';
+        return (
+          <Touch
+            key={key}
+            role="tab"
+            aria-selected={index === state.index}
+            style={styles.tab}
+            onPress={() => navigation.navigate(name)}
+          >
+            <Icon glyph={glyph} ink={ink} size={20} />
+            <Text type="tab" ink={ink}>
+              {t(label)}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: size.bar,
+    minHeight: size.bar,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+}));
