@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { Position } from '../../src/transit/model';
+
+/** The state of the pretend phone. The workbench and the end-to-end tests set it; the stand-ins obey it. */
+export interface Conditions {
+  /** "YYYY-MM-DDTHH:MM" in Jakarta, where the clock stands still. Empty for the real time. */
+  now: string;
+  online: boolean;
+  permission: 'ask' | 'granted' | 'denied';
+  location: 'on' | 'off' | 'noFix';
+  position: Position;
+  diskFull: boolean;
+}
+
+export const useConditions = create<Conditions>()(
+  persist(
+    (): Conditions => ({
+      now: '',
+      online: true,
+      permission: 'ask',
+      location: 'on',
+      position: { lat: -6.2088, lon: 106.8486 },
+      diskFull: false,
+    }),
+    { name: 'conditions' },
+  ),
+);
+
+const now = new URLSearchParams(window.location.search).get('now');
+if (now !== null) useConditions.setState({ now });
+
+// The workbench and the phone inside its frame are two pages.
+window.addEventListener('storage', event => event.key === 'conditions' && useConditions.persist.rehydrate());
+Object.assign(window, { setConditions: useConditions.setState });
