@@ -1,0 +1,51 @@
+import { resolve } from 'node:path';
+
+export const PIXELS_PER_CELL = 24;
+
+export const FONT = {
+  loadSystemFonts: false,
+  defaultFontFamily: 'Pretendard Std',
+  fontFiles: ['Medium', 'Bold'].map(weight =>
+    resolve(__dirname, `../../src/assets/fonts/PretendardStd-${weight}.otf`),
+  ),
+};
+
+export const COLOURS = {
+  ground: '#FFFFFF',
+  sea: '#E4F1FA',
+  seaInk: '#3B6B8F',
+  panel: '#F5F6F8',
+  ink: '#1A1A1A',
+  quiet: '#5F6775',
+  brand: '#1344FF',
+};
+
+/** In cells, as are the sizes of type. */
+export const SIZES = {
+  track: 0.7,
+  /** Between the middles of two strokes that share track. */
+  lane: 0.9,
+  corner: 3,
+  walkCorner: 1.5,
+  stop: 0.6,
+  interchange: 1.05,
+  oneWay: 0.9,
+  chip: 1,
+  labelGap: 0.5,
+};
+
+export interface Type {
+  size: number;
+  weight: 500 | 700;
+  colour: string;
+}
+
+export const TYPES = {
+  title: { size: 3.4, weight: 700, colour: COLOURS.ink },
+  subtitle: { size: 1.8, weight: 500, colour: COLOURS.quiet },
+  brand: { size: 1.8, weight: 700, colour: COLOURS.brand },
+  name: { size: 1.2, weight: 500, colour: COLOURS.ink },
+  major: { size: 1.25, weight: 700, colour: COLOURS.ink },
+  note: { size: 0.9, weight: 500, colour: COLOURS.quiet },
+  sea: { size: 1.2, weight: 500, colour: COLOURS.seaInk },
+} satisfies Record<string, Type>;
