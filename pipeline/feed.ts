@@ -1,11 +1,24 @@
 import { fromServiceTime } from '../src/transit/clock';
-import type { Edge, Link, Trip } from '../src/transit/model';
+import type { Edge, Link, ServiceTime, Trip } from '../src/transit/model';
+
+export interface Call {
+  stationId: string;
+  time: ServiceTime;
+  /** Past that minute. The GTFS feed keeps them, and the dataset drops them. */
+  seconds?: number;
+  /** Whether the operator gives this time: GTFS's `timepoint`. */
+  exact?: boolean;
+}
+
+export interface FeedTrip extends Trip {
+  stops: Call[];
+}
 
 /** A timetable of the whole network, wherever it came from. */
 export interface Feed {
   /** "YYYY-MM-DD". */
   date: string;
-  trips: Trip[];
+  trips: FeedTrip[];
   /** Holidays and minutes on foot that the feed itself lists. */
   holidays: string[];
   links: Link[];

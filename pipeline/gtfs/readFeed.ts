@@ -1,47 +1,30 @@
-import { parse } from 'csv-parse/sync';
-import { readFileSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import type { DayType, Trip } from '../../src/transit/model';
 import type { Feed } from '../feed';
+import { readCalendar } from './calendar';
+import { readTrips } from './readTrips';
+import { readOptionalTable, readTable } from './table';
+import { readTransfers } from './transfers';
+import { Listing, readDate } from './values';
 
-const dashed = (date: string) => date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+function readIds(folder: string, file: string, column: string): Listing<string> {
+  const ids = new Listing<string>(file);
+  for (const row of readTable(folder, file, [column])) row.read(column, id => ids.add(id, id.toLowerCase()));
+  return ids;
+}
 
+/** Reads a GTFS folder, also as a spreadsheet saves it. A fault is one line that names the file, line and cause. */
 export function readFeed(folder: string): Feed {
-  const rowsOf = (name: string) =>
-    parse<Record<string, string>>(readFileSync(join(folder, `${name}.txt`)), { columns: true });
-  const trips = new Map<string, Trip>();
-  const tripOf = (id: string) => {
-    const trip = trips.get(id);
-    if (!trip) throw new Error(`trips.txt has no trip "${id}".`);
-    return trip;
-  };
-  for (const row of rowsOf('trips')) {
-    trips.set(row.trip_id, {
-      id: row.trip_id,
-      trainNo: row.trip_short_name,
-      lineId: row.route_id,
-      dayType: row.service_id as DayType,
-      stops: [],
-    });
+  if (!existsSync(folder) || !statSync(folder).isDirectory()) {
+    throw new Error(`${folder}: there is no such folder.`);
   }
-  for (const row of rowsOf('stop_times')) {
-    tripOf(row.trip_id).stops.push({ stationId: row.stop_id, time: row.departure_time.slice(0, 5) });
-  }
-  const links = [];
-  for (const row of rowsOf('transfers')) {
-    if (row.transfer_type === '4') tripOf(row.from_trip_id).continuesAs = row.to_trip_id;
-    else {
-      links.push({
-        fromId: row.from_stop_id,
-        toId: row.to_stop_id,
-        minutes: Number(row.min_transfer_time) / 60,
-      });
-    }
-  }
-  return {
-    date: dashed(rowsOf('feed_info')[0].feed_start_date),
-    trips: [...trips.values()],
-    holidays: [...new Set(rowsOf('calendar_dates').map(row => dashed(row.date)))],
-    links,
-  };
+  const stops = readIds(folder, 'stops.txt', 'stop_id');
+  const routes = readIds(folder, 'routes.txt', 'route_id');
+  const { services, start, holidays } = readCalendar(folder);
+  const listed = readTrips(folder, { stops, routes, services });
+  const links = readTransfers(folder, stops, listed);
+  const trips = [...listed.items.values()].flat();
+  if (trips.length === 0) throw new Error(`${join(folder, 'trips.txt')}: the file has no trip that runs.`);
+  const [info] = readOptionalTable(folder, 'feed_info.txt', [], ['feed_start_date']);
+  return { date: info?.optional('feed_start_date', readDate) ?? start, trips, holidays, links };
 }
