@@ -1,3 +1,4 @@
+import { MODES } from '../../src/transit/model';
 import type { Network } from '../network';
 import { buildDiagram, type Stop } from './diagram';
 import { rounded } from './geometry';
@@ -45,13 +46,13 @@ const captions = ({ title, bay, credit, fewTrains }: Layout) => [
 export function compose(network: Network, layout: Layout): Picture {
   const { strokes, stops, walks } = buildDiagram(network, layout);
   const key = legend(network.lines, layout.legend);
-  const tracks = network.lines.flatMap(line => {
-    const own = strokes.filter(stroke => stroke.line === line);
-    return [...own.map(casing), ...own.map(stroke => track(stroke, line.colour))];
+  const tracks = MODES.flatMap(mode => {
+    const own = strokes.filter(stroke => stroke.line.mode === mode);
+    return [...own.map(casing), ...own.map(stroke => track(stroke, stroke.line.colour))];
   });
   return {
     ground: [...landAndSea(layout), key.panel],
-    artwork: [...walks.map(walk), ...tracks, ...stops.map(marker), ...key.artwork],
+    artwork: [...tracks, ...walks.map(walk), ...stops.map(marker), ...key.artwork],
     labels: [...stops.map(stationLabel), ...captions(layout), ...key.labels],
   };
 }

@@ -1,7 +1,8 @@
 import type { Line } from '../../src/transit/model';
 import type { Network } from '../network';
+import { checkLayout } from './checkLayout';
 import { headingsAt, move, parallel, type Point } from './geometry';
-import { checkStations, pathBetween, positionOf, type Layout, type Side } from './layout';
+import { pathBetween, positionOf, type Layout, type Side } from './layout';
 import { SIZES } from './style';
 
 /** A line's main run, or one of its branches. */
@@ -10,7 +11,7 @@ interface Run {
   stationIds: string[];
 }
 
-export interface Stroke extends Run {
+interface Stroke extends Run {
   path: Point[];
   /** How far to the right of the layout's positions it runs, to make room for another line. */
   shift: number;
@@ -18,8 +19,8 @@ export interface Stroke extends Run {
   calls: Call[];
 }
 
-/** Where a stroke passes a station, and which way each of the next stations lies. */
-export interface Call {
+/** Where a stroke passes a station, and each way on from there with the stations that lie along it. */
+interface Call {
   stationId: string;
   line: Line;
   at: Point;
@@ -41,7 +42,7 @@ export interface Stop {
   oneWay?: { heading: Point; towards: string };
 }
 
-export interface Diagram {
+interface Diagram {
   strokes: Stroke[];
   stops: Stop[];
   walks: Point[][];
@@ -109,7 +110,7 @@ function stopOf(
 
 /** Puts the network where the layout says, or throws an error that says what to edit. */
 export function buildDiagram(network: Network, layout: Layout): Diagram {
-  checkStations(network, layout);
+  checkLayout(network, layout);
   const runs = network.lines.flatMap(line =>
     [line.stationIds, ...line.branches].map(stationIds => ({ line, stationIds })),
   );

@@ -3,7 +3,7 @@ export type Point = readonly [x: number, y: number];
 
 export const move = ([x, y]: Point, [dx, dy]: Point, times = 1): Point => [x + dx * times, y + dy * times];
 export const distance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
-export const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
+const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
 
 /** The unit vector from one point to another. */
 export function heading(from: Point, to: Point): Point {

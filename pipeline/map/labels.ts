@@ -14,21 +14,26 @@ function nameRows({ name, side, isInterchange, beyond }: Stop) {
   return (breaks ? name.split(/ (?=\S+$)/) : [name]).map(words => textRow(words, type));
 }
 
-function markerRadius({ at, calls, isInterchange, oneWay }: Stop): number {
-  if (isInterchange) return SIZES.interchange;
-  return oneWay ? SIZES.oneWay : SIZES.stop + distance(at, calls[0].at);
+/** From the middle of a marker to its label. A slanting line needs more, as it leans towards the text. */
+function gapOf({ at, calls, isInterchange, oneWay }: Stop): number {
+  const spread = distance(at, calls[0].at);
+  if (isInterchange) return spread + SIZES.interchange + SIZES.labelGap;
+  const radius = spread + (oneWay ? SIZES.oneWay : SIZES.stop);
+  const slants = calls[0].ways[0].heading.every(part => Math.abs(part) > 0.5);
+  return radius + (slants ? SIZES.slantGap : SIZES.labelGap);
 }
 
-/** A station's name, notes and chips. A lone line's chip caps its end; where lines meet, theirs follow the name. */
+/** A station's name and notes. Chips go on the far side of an interchange's name, and cap any other end of a line. */
 export function stationLabel(stop: Stop): string[] {
   const { at, side, lines, beyond, oneWay } = stop;
-  const gap = markerRadius(stop) + SIZES.labelGap;
   const rows = nameRows(stop);
   if (stop.hasNamesake) rows.push(textRow(SYSTEMS[lines[0].mode], TYPES.note));
   if (oneWay) rows.push(...bilingualRows(onlyTowards(oneWay.towards)));
-  if (lines.length > 1 && (beyond || stop.isInterchange)) rows.push(chipRow(lines));
+  if (stop.isInterchange) rows.splice(side.startsWith('n') ? 0 : rows.length, 0, chipRow(lines));
 
+  const gap = gapOf(stop);
   const label = stack(rows, at, side, gap);
-  if (lines.length === 1 && beyond) label.push(chip(move(at, beyond, gap + SIZES.chip), lines[0]));
-  return label;
+  if (!beyond || stop.isInterchange) return label;
+  const cap = move(at, beyond, gap + SIZES.chip);
+  return [...label, ...lines.map((line, i) => chip(move(cap, beyond, i * SIZES.chipPitch), line))];
 }

@@ -1,4 +1,3 @@
-import type { Network } from '../network';
 import { isOctilinear, type Point } from './geometry';
 
 export const SIDES = {
@@ -35,15 +34,6 @@ export interface Layout {
 }
 
 export const layoutError = (advice: string) => new Error(`Edit data/mapLayout.ts: ${advice}`);
-
-export function checkStations({ stations }: Network, layout: Layout) {
-  const missing = stations.find(({ id }) => !(id in layout.stations));
-  if (missing) {
-    throw layoutError(`${missing.name} has no place. Add '${missing.id}': [x, y, side] to "stations".`);
-  }
-  const stale = Object.keys(layout.stations).find(id => !stations.some(station => station.id === id));
-  if (stale) throw layoutError(`the network has no '${stale}'. Remove it from "stations".`);
-}
 
 export const positionOf = ({ stations }: Layout, id: string): Point => [stations[id][0], stations[id][1]];
 

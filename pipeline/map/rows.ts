@@ -13,6 +13,7 @@ export interface Row {
 const LEADING = 1.2;
 const CHIP_RADIUS = 0.8;
 const CHIP_PITCH = 1.85;
+const CHIP_ROW = 2.1;
 
 export const textRow = (words: string, type: Type): Row => ({
   height: type.size * LEADING,
@@ -27,7 +28,7 @@ export const bilingualRows = (
 ): Row[] => [textRow(id, type), textRow(en, english)];
 
 export const chipRow = (lines: Line[]): Row => ({
-  height: CHIP_PITCH,
+  height: CHIP_ROW,
   draw([x, y], anchor) {
     const span = (lines.length - 1) * CHIP_PITCH;
     const first = x + { start: CHIP_RADIUS, middle: -span / 2, end: -span - CHIP_RADIUS }[anchor];

@@ -24,14 +24,15 @@ export const COLOURS = {
 export const SIZES = {
   track: 0.7,
   /** Between the middles of two strokes that share track. */
-  lane: 0.9,
+  lane: 0.95,
   corner: 3,
-  walkCorner: 1.5,
   stop: 0.6,
-  interchange: 1.05,
+  interchange: 1.15,
   oneWay: 0.9,
   chip: 1,
+  chipPitch: 2.1,
   labelGap: 0.5,
+  slantGap: 1.2,
 };
 
 export interface Type {

@@ -24,7 +24,7 @@ interface Track {
   fewTrains?: boolean;
 }
 
-/** The margin that parts a line from one that it crosses. */
+/** The margin that parts a line from another system's where it passes over. */
 export const casing = ({ path, shift }: Track): string =>
   pen(rounded(path, SIZES.corner, shift), COLOURS.ground, 2 * SIZES.lane - SIZES.track);
 
@@ -34,7 +34,7 @@ export function track({ path, shift, fewTrains }: Track, colour: string): string
 }
 
 export const walk = (path: Point[]): string =>
-  pen(rounded(path, SIZES.walkCorner), COLOURS.ink, 0.3, { 'stroke-dasharray': '0 0.55' });
+  pen(rounded(path, SIZES.corner), COLOURS.ink, 0.3, { 'stroke-dasharray': '0 0.55' });
 
 export const stopMarker = (at: Point, colour: string): string => ring(at, SIZES.stop, 0.25, colour);
 

@@ -12,7 +12,7 @@ export const WORDS = {
   legend: { id: 'Keterangan', en: 'Legend' },
   station: { id: 'Stasiun', en: 'Station' },
   interchange: { id: 'Stasiun transit', en: 'Interchange' },
-  walk: { id: 'Jalan kaki: tap keluar, bayar lagi', en: 'Walking link: tap out and pay again' },
+  walk: { id: 'Jalan kaki: tap out, lalu bayar lagi', en: 'Walking link: tap out and pay again' },
   oneWay: { id: 'Berhenti hanya searah panah', en: 'Trains stop only in the arrow’s direction' },
   fewTrains: { id: 'Hanya beberapa kereta', en: 'A few trains only' },
   scale: { id: 'Peta skematis oleh Sambung, tanpa skala.', en: 'Schematic map by Sambung, not to scale.' },
@@ -21,8 +21,8 @@ export const WORDS = {
 export const SOURCES = 'Data: Shiori Labs, © OpenStreetMap contributors (ODbL 1.0).';
 
 export const onlyTowards = (name: string): Bilingual => ({
-  id: `Hanya arah ${name}`,
-  en: `Towards ${name} only`,
+  id: `Berhenti hanya arah ${name}`,
+  en: `Stops only towards ${name}`,
 });
 
 export const lineName = ({ name, nameId = name }: Line): Bilingual => ({
