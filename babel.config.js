@@ -1,4 +1,16 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
+  overrides: [
+    {
+      // Given other files, the plugin would also inline each process.env.X that .env names.
+      test: './src/platform/addresses.ts',
+      plugins: [
+        [
+          'module:react-native-dotenv',
+          { allowlist: ['SAMBUNG_DATASET_URL', 'SAMBUNG_FEEDBACK_URL'], quiet: true },
+        ],
+      ],
+    },
+  ],
 };

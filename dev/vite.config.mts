@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { defineConfig, type Plugin } from 'vite';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -23,10 +24,26 @@ const worklets: Plugin = {
   },
 };
 
+/** Runs the stand-in server for as long as Vite's own, and tells the page its address. */
+function standInServer(): Plugin {
+  let address: string;
+  return {
+    name: 'stand-in-server',
+    apply: 'serve',
+    async configureServer({ httpServer }) {
+      const { startServer }: typeof import('./server') = requireTypeScript('./server', import.meta.url);
+      const server = await startServer();
+      address = server.address;
+      httpServer?.once('close', server.close);
+    },
+    transformIndexHtml: () => [{ tag: 'script', children: `window.standInAddress = '${address}';` }],
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: '../generated/vite',
-  plugins: [worklets],
+  plugins: [worklets, standInServer()],
   define: { global: 'globalThis', __DEV__: mode !== 'production', 'process.env.JEST_WORKER_ID': 'undefined' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } } },

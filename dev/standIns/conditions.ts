@@ -11,6 +11,10 @@ export interface Conditions {
   location: 'on' | 'off' | 'noFix';
   position: Position;
   diskFull: boolean;
+  /** Whether the build has its two addresses. It is read at launch. */
+  addresses: boolean;
+  /** Each rise is the system running the background task. */
+  wakings: number;
 }
 
 export const useConditions = create<Conditions>()(
@@ -22,6 +26,8 @@ export const useConditions = create<Conditions>()(
       location: 'on',
       position: { lat: -6.2088, lon: 106.8486 },
       diskFull: false,
+      addresses: true,
+      wakings: 0,
     }),
     { name: 'conditions' },
   ),

@@ -20,6 +20,12 @@ export function PhoneControls() {
         <button onClick={() => set({ now: '' })}>Use the real time</button>
         <Toggle label="Online" value={phone.online} onChange={online => set({ online })} />
         <Toggle label="Disk full" value={phone.diskFull} onChange={diskFull => set({ diskFull })} />
+        <Toggle
+          label="Build has addresses (after a reload)"
+          value={phone.addresses}
+          onChange={addresses => set({ addresses })}
+        />
+        <button onClick={() => set({ wakings: phone.wakings + 1 })}>Run the background task</button>
       </fieldset>
       <fieldset>
         <legend>Location</legend>

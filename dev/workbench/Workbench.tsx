@@ -1,4 +1,5 @@
 import { PhoneControls } from './PhoneControls';
+import { ServerControls } from './ServerControls';
 
 export function Workbench() {
   return (
@@ -6,6 +7,7 @@ export function Workbench() {
       <iframe title="Sambung on a phone" src={window.location.pathname} />
       <aside>
         <PhoneControls />
+        <ServerControls />
       </aside>
     </main>
   );

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from '../i18n';
 import { Shell } from './Shell';
-import { restoreState } from './start';
+import { keepInSync, restoreState } from './start';
 
 /** Draws nothing until the settings are read, so that no frame has the wrong theme or language. */
 export function App() {
@@ -12,6 +12,7 @@ export function App() {
   useEffect(() => {
     restoreState().then(() => setRestored(true));
   }, []);
+  useEffect(() => (restored ? keepInSync() : undefined), [restored]);
 
   return (
     <GestureHandlerRootView>

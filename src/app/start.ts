@@ -1,7 +1,13 @@
+import { AppState } from 'react-native';
+import { sendQueued, useOutbox } from '../features/feedback';
+import { syncMap, useStoredMap } from '../features/map';
 import { restorePlanForm } from '../features/plan';
 import { useBookmarks } from '../features/saved';
 import { useRecentStations } from '../features/stations';
+import { checkIfDue, openInstalled, useDatasetMeta } from '../features/updates';
 import { i18n } from '../i18n';
+import { services } from '../services';
+import { discardLeftovers } from '../services/downloads';
 import { languageInUse, useSettings, type Settings } from '../store/useSettings';
 
 function applyLanguage(settings: Settings) {
@@ -10,8 +16,51 @@ function applyLanguage(settings: Settings) {
 }
 useSettings.subscribe(applyLanguage);
 
+async function restoreDownloads() {
+  const read = await Promise.all([useDatasetMeta.load(), useStoredMap.load()]);
+  await openInstalled();
+  // A record that could not be read may name any of the files.
+  if (read.includes(false)) return;
+  discardLeftovers([useDatasetMeta.getState().installed?.localPath, useStoredMap.getState().map?.localPath]);
+}
+
 /** Reads all that the first screen depends on. It never rejects: each record reports its own trouble. */
 export async function restoreState() {
-  await Promise.all([useSettings.load(), useBookmarks.load(), useRecentStations.load(), restorePlanForm()]);
+  await Promise.all([
+    useSettings.load(),
+    useBookmarks.load(),
+    useRecentStations.load(),
+    useOutbox.load(),
+    restorePlanForm(),
+    restoreDownloads(),
+  ]);
   applyLanguage(useSettings.getState());
+}
+
+function syncInFront() {
+  checkIfDue();
+  syncMap();
+  sendQueued();
+}
+
+/** In turn, because the system allows about 30 s and the timetable matters most. */
+async function syncInBackground() {
+  if (!useSettings.getState().autoUpdate) return;
+  await checkIfDue();
+  await syncMap();
+}
+
+export const syncWhileClosed = () => restoreState().then(syncInBackground);
+
+/** Does what needs the network now, and whenever there is a new chance to. Returns how to stop. */
+export function keepInSync(): () => void {
+  const { background, connectivity } = services();
+  syncInFront();
+  background.schedule(syncInBackground);
+  const waking = AppState.addEventListener('change', state => state === 'active' && syncInFront());
+  const stopWatching = connectivity.onReturn(syncInFront);
+  return () => {
+    waking.remove();
+    stopWatching();
+  };
 }

@@ -1,5 +1,7 @@
 import { createInstance } from 'i18next';
 import * as common from './strings/common';
+import * as feedback from './strings/feedback';
+import * as map from './strings/map';
 import * as nearest from './strings/nearest';
 import * as plan from './strings/plan';
 import * as route from './strings/route';
@@ -8,11 +10,25 @@ import * as settings from './strings/settings';
 import * as stations from './strings/stations';
 import * as time from './strings/time';
 import * as timetable from './strings/timetable';
+import * as updates from './strings/updates';
 
 export const LANGUAGES = ['id', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-const areas = { common, nearest, plan, route, saved, settings, stations, time, timetable };
+const areas = {
+  common,
+  feedback,
+  map,
+  nearest,
+  plan,
+  route,
+  saved,
+  settings,
+  stations,
+  time,
+  timetable,
+  updates,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,6 @@
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import type { TabParams } from './types';
 const TABS = {
   Plan: { glyph: faRoute, label: 'plan.tab' },
   Timetable: { glyph: faClock, label: 'timetable.title' },
+  Map: { glyph: faMap, label: 'map.tab' },
   Saved: { glyph: faBookmark, label: 'saved.title' },
 } as const;
 

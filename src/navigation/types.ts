@@ -6,6 +6,7 @@ import type { Route } from '../transit/planner';
 export type TabParams = {
   Plan: undefined;
   Timetable: undefined;
+  Map: undefined;
   Saved: undefined;
 };
 
@@ -16,6 +17,7 @@ export type StackParams = {
   StationTimetable: { stationId: string; at?: Minute };
   Nearest: undefined;
   Settings: undefined;
+  Feedback: undefined;
   About: undefined;
 };
 

@@ -1,5 +1,9 @@
+import type { DatasetHost } from './datasetHost';
 import type { Device, Haptics } from './device';
+import type { FeedbackEndpoint } from './feedbackEndpoint';
+import type { Files } from './files';
 import type { Locator } from './location';
+import type { Background, Connectivity } from './network';
 import type { Storage } from './storage';
 
 /** Everything outside the app. An entry point hands in one of each before anything runs. */
@@ -10,6 +14,12 @@ export interface Services {
   device: Device;
   haptics: Haptics;
   locator: Locator;
+  files: Files;
+  connectivity: Connectivity;
+  background: Background;
+  // Each is missing in a build that has no address for it.
+  datasetHost?: DatasetHost;
+  feedbackEndpoint?: FeedbackEndpoint;
 }
 
 let provided: Services | undefined;
@@ -22,3 +32,5 @@ export function services(): Services {
   if (!provided) throw new Error('The entry point has not called provideServices.');
   return provided;
 }
+
+export const timestamp = (): string => new Date(services().now()).toISOString();

@@ -4,6 +4,9 @@ import { Card, Choices, LinkCard } from '../../../components/ui';
 import { LANGUAGES } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { THEME_CHOICES, useSettings } from '../../../store/useSettings';
+import { FeedbackLink } from '../../feedback';
+import { MapCacheCard } from '../../map';
+import { DataCard } from '../../updates';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t, language } = useWording();
@@ -27,6 +30,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onChange={value => useSettings.update(() => ({ language: value }))}
           />
         </Card>
+        <DataCard />
+        <MapCacheCard />
+        <FeedbackLink onPress={() => navigation.navigate('Feedback')} />
         <LinkCard
           glyph={faCircleInfo}
           title={t('settings.about')}

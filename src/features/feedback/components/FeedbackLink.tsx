@@ -1,0 +1,29 @@
+import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
+import { useTranslation } from 'react-i18next';
+import { Badge, LinkCard, Row } from '../../../components/ui';
+import { useOutbox } from '../outbox';
+import { STATUS_TONES } from './OutboxCard';
+
+export function FeedbackLink({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const { items } = useOutbox();
+  const unsent = (['queued', 'failed'] as const)
+    .map(status => ({ status, count: items.filter(item => item.status === status).length }))
+    .filter(({ count }) => count > 0);
+
+  return (
+    <LinkCard glyph={faCommentDots} title={t('feedback.title')} onPress={onPress}>
+      {unsent.length > 0 && (
+        <Row wrap gap="xs">
+          {unsent.map(({ status, count }) => (
+            <Badge
+              key={status}
+              tone={STATUS_TONES[status]}
+              label={`${t(`feedback.status.${status}`)}: ${count}`}
+            />
+          ))}
+        </Row>
+      )}
+    </LinkCard>
+  );
+}

@@ -1,0 +1,66 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { StackScreen } from '../../../components/common';
+import { Dialog } from '../../../components/modals';
+import { Text } from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/types';
+import { services } from '../../../services';
+import { sendAndTell } from '../actions';
+import { draftSchema, type Draft } from '../draft';
+import { enqueue, useOutbox } from '../outbox';
+import { FeedbackView, type Stage } from './FeedbackScreen.view';
+
+export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
+  const { t } = useTranslation();
+  const { items } = useOutbox();
+  const [draft, setDraft] = useState<Draft>({ type: 'general', message: '', contact: '' });
+  const [stage, setStage] = useState<Stage>('writing');
+
+  const typed = (draft.message + draft.contact).trim() !== '';
+  usePreventRemove(typed && stage !== 'done', () => setStage('leaving'));
+  useEffect(() => {
+    if (stage === 'done') navigation.goBack();
+  }, [stage, navigation]);
+
+  function edit(change: Partial<Draft>) {
+    const edited = { ...draft, ...change };
+    setDraft(edited);
+    if (stage === 'tooShort' && v.is(draftSchema, edited)) setStage('writing');
+  }
+
+  function send() {
+    if (!v.is(draftSchema, draft)) return setStage('tooShort');
+    setStage('saving');
+    enqueue(draft).then(
+      id => {
+        setStage('done');
+        sendAndTell(id);
+      },
+      () => setStage('notSaved'),
+    );
+  }
+
+  return (
+    <StackScreen title={t('feedback.title')} onClose={() => navigation.goBack()}>
+      <FeedbackView
+        draft={draft}
+        stage={stage}
+        items={items}
+        hasAddress={services().feedbackEndpoint !== undefined}
+        onEdit={edit}
+        onSend={send}
+      />
+      {stage === 'leaving' && (
+        <Dialog
+          title={t('feedback.discardTitle')}
+          confirm={{ label: t('feedback.discard'), onPress: () => setStage('done') }}
+          dismiss={{ label: t('feedback.keepWriting'), onPress: () => setStage('writing') }}
+        >
+          <Text ink="label">{t('feedback.discardText')}</Text>
+        </Dialog>
+      )}
+    </StackScreen>
+  );
+}

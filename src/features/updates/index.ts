@@ -1,0 +1,3 @@
+export { checkIfDue } from './check';
+export { DataCard } from './components/DataCard';
+export { openInstalled, useDatasetMeta } from './install';

@@ -1,0 +1,33 @@
+export const en = {
+  title: 'Timetable data',
+  estimated: 'Estimated times',
+  lastChecked: 'Last checked {{date}}, {{time}} WIB',
+  neverChecked: 'Not checked yet',
+  check: 'Check for updates',
+  checking: 'Checking…',
+  auto: 'Auto-update weekly',
+  current: 'You have the latest timetable.',
+  updated: 'Timetable updated to version {{version}}',
+  kept: 'Update failed, using version {{version}}',
+  failed: 'Try again later.',
+  offline: 'You are offline.',
+  needsApp: 'Update the Sambung app to get the newest timetable.',
+  noAddress: 'This build has no address for updates, so it keeps the timetable that it has.',
+};
+
+export const id: typeof en = {
+  title: 'Data jadwal',
+  estimated: 'Waktu perkiraan',
+  lastChecked: 'Terakhir diperiksa {{date}}, {{time}} WIB',
+  neverChecked: 'Belum pernah diperiksa',
+  check: 'Periksa pembaruan',
+  checking: 'Memeriksa…',
+  auto: 'Perbarui otomatis tiap minggu',
+  current: 'Jadwal Anda sudah yang terbaru.',
+  updated: 'Jadwal diperbarui ke versi {{version}}',
+  kept: 'Pembaruan gagal, tetap memakai versi {{version}}',
+  failed: 'Coba lagi nanti.',
+  offline: 'Anda sedang offline.',
+  needsApp: 'Perbarui aplikasi Sambung untuk mendapatkan jadwal terbaru.',
+  noAddress: 'Versi aplikasi ini tidak memiliki alamat pembaruan, jadi jadwal yang ada tetap dipakai.',
+};
