@@ -14,12 +14,18 @@ export function createWording(language: Language, dataset: Dataset) {
   const namesakeOf = (station: Station) =>
     dataset.stations.find(other => other !== station && other.name === station.name);
   const withMode = (station: Station) => `${station.modes.join('/')} ${station.name}`;
+  // i18next's own plurals need Intl.PluralRules, which Hermes lacks.
+  const counted = (
+    key: 'route.transfers' | 'route.fewer' | 'route.stops' | 'time.dayShift',
+    number: number,
+  ) => t(`${key}_${number === 1 ? 'one' : 'other'}`, { number });
   const roughly = dataset.estimated ? '≈' : '';
 
   return {
     t,
     /** Goes before any figure that comes from the timetable. */
     roughly,
+    counted,
     language,
     dataset,
     namesakeOf,
@@ -51,8 +57,7 @@ export function createWording(language: Language, dataset: Dataset) {
     /** "+1 day" for a time on the date after the one asked for. */
     dayShift(minute: Minute, askedDay: Day): string | undefined {
       const days = dayOf(minute) - askedDay;
-      const count = Math.abs(days);
-      return count === 0 ? undefined : t('time.dayShift', { count, shift: (days > 0 ? '+' : '−') + count });
+      return days === 0 ? undefined : (days > 0 ? '+' : '−') + counted('time.dayShift', Math.abs(days));
     },
 
     duration(total: number): string {

@@ -22,8 +22,8 @@ export interface JourneyText {
   footnote?: string;
 }
 
-const transfersText = ({ t }: Voice, { legs }: Journey) =>
-  [t('route.onFoot'), t('route.direct')][legs.length] ?? t('route.transfers', { count: legs.length - 1 });
+const transfersText = ({ t, counted }: Voice, { legs }: Journey) =>
+  [t('route.onFoot'), t('route.direct')][legs.length] ?? counted('route.transfers', legs.length - 1);
 
 function timetableText(voice: Voice, { serviceDay, depart }: Journey): string {
   const timetable = voice.t(`route.${dayTypeOf(serviceDay, voice.dataset.holidays)}`);
@@ -71,7 +71,7 @@ export function optionText(voice: Voice, journey: Journey, lead: Journey) {
   const gains = {
     lead: undefined,
     fastest: t('route.sooner', { duration: voice.duration(lead.arrive - journey.arrive) }),
-    fewerTransfers: count > 0 ? t('route.fewer', { count }) : t('route.lessWalking'),
+    fewerTransfers: count > 0 ? voice.counted('route.fewer', count) : t('route.lessWalking'),
   };
   return {
     kind: journey.kind,

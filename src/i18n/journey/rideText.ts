@@ -41,7 +41,7 @@ export function rideText(voice: Voice, { leg, sections }: Ride): RideText {
       mark: voice.mark(call.at),
     })),
   }));
-  const stops = t('route.stops', { count: leg.stops });
+  const stops = voice.counted('route.stops', leg.stops);
   const boardings = texts.map(({ lineName, sign, direction, calls: [first] }, i) =>
     t(i === 0 ? 'route.boardSpoken' : 'route.staySpoken', {
       time: voice.markedTime(first.at),
