@@ -4,22 +4,24 @@ import { departuresOf, firstFrom, timeAt, TRAIN_MASK } from '../../src/transit/s
 
 /** A train at the `at`th of its nodes. */
 interface Call {
+  schedule: Schedule;
   train: number;
   nodes: Node[];
   at: number;
 }
 
+const stopOf = (call: Call, shift: number): Stop | undefined => call.nodes[call.at + shift]?.stop;
+const arrives = (call: Call, shift: number) =>
+  timeAt(call.schedule, call.train, call.nodes[call.at + shift].arrivalSlot);
+const leaves = (call: Call, shift: number) =>
+  timeAt(call.schedule, call.train, call.nodes[call.at + shift].departureSlot);
+
 /**
  * The stations where a change between two trains could as well be made: here, and along the track
- * that they share while the second runs behind. Empty if nobody needs the change at all.
+ * that they share while the second runs behind. Empty if the change asks for no new hub: one is among
+ * them already, or nobody needs it.
  */
-function placesFor(schedule: Schedule, off: Call, on: Call): Stop[] {
-  const arrives = (call: Call, shift: number) =>
-    timeAt(schedule, call.train, call.nodes[call.at + shift].arrivalSlot);
-  const leaves = (call: Call, shift: number) =>
-    timeAt(schedule, call.train, call.nodes[call.at + shift].departureSlot);
-  const stopOf = (call: Call, shift: number): Stop | undefined => call.nodes[call.at + shift]?.stop;
-
+function placesFor(hubs: Set<number>, off: Call, on: Call): Stop[] {
   if (stopOf(on, 1) === stopOf(off, -1) && !stopOf(on, 1)?.turnback) return [];
   const places = [off.nodes[off.at].stop];
   for (const step of [1, -1]) {
@@ -29,7 +31,9 @@ function placesFor(schedule: Schedule, off: Call, on: Call): Stop[] {
       if (!stop || stop !== stopOf(on, shift) || passes(on, shift) < passes(off, shift)) break;
       // If the second ends here, staying aboard does as well. If the first starts here, so does waiting.
       if (!stopOf(step > 0 ? on : off, shift + step)) return [];
-      if (arrives(off, shift) + stop.changeMinutes <= leaves(on, shift)) places.push(stop);
+      if (arrives(off, shift) + stop.changeMinutes > leaves(on, shift)) continue;
+      if (hubs.has(stop.index)) return [];
+      places.push(stop);
     }
   }
   return places;
@@ -50,8 +54,13 @@ function* changesIn(schedule: Schedule, hubs: Set<number>): Generator<number[]> 
         const departures = departuresOf(schedule, node);
         for (let i = firstFrom(departures, ready); i < departures.length; i++) {
           const next = departures[i] & TRAIN_MASK;
-          const on = { train: next, nodes: nodesOf[next], at: nodesOf[next].length - 1 - node.stopsLeft };
-          const places = placesFor(schedule, { train, nodes, at }, on);
+          const on = {
+            schedule,
+            train: next,
+            nodes: nodesOf[next],
+            at: nodesOf[next].length - 1 - node.stopsLeft,
+          };
+          const places = placesFor(hubs, { schedule, train, nodes, at }, on);
           if (places.length > 0) yield places.map(place => place.index);
           if (!schedule.overtaken[next]) break;
         }

@@ -28,6 +28,10 @@ export function search(schedule: Schedule, from: Stop, to: Stop, start: number, 
     );
   }
 
+  /** Whether each train still to leave with the same stops ahead stays behind the rider's own. */
+  const stayingAboardWins = ({ train, time }: Label, node: Node) =>
+    !overtaken[train] && time > timeAt(schedule, train, node.departureSlot);
+
   function reach(
     stop: Stop,
     time: number,
@@ -108,6 +112,7 @@ export function search(schedule: Schedule, from: Stop, to: Stop, start: number, 
     for (let n = 0; n < nodes.length; n++) {
       const node = nodes[n];
       if (!node.branch?.open || !(node.modeBit & modeBits) || node.next?.stop === label.cameFrom) continue;
+      if (node === label.alighted && stayingAboardWins(label, node)) continue;
       const departures = departuresOf(schedule, node);
       for (
         let i = firstFrom(departures, label.time);
