@@ -1,5 +1,6 @@
 import { versionOfRelease } from '../dev/server/hosted';
 import { shortVersion } from '../src/transit/dataset/version';
+import { downloadedFiles } from './support/network';
 import { expect, test } from './support/test';
 
 const [BUNDLED, NEWER] = [0, 1].map(release => shortVersion(versionOfRelease(release)));
@@ -87,8 +88,7 @@ test('a download that is cut off is given up after 20 s, and leaves no part behi
   server,
   expectedFailures,
 }) => {
-  const stored = () =>
-    page.evaluate(async () => (await (await caches.open('sambung')).keys()).map(file => file.url).join());
+  const stored = async () => (await downloadedFiles(page)).join();
   expectedFailures.push(/^dataset-.*ERR_CONTENT_LENGTH_MISMATCH/);
   server.set({ datasetRelease: 1, dataset: 'cut' });
   await page.clock.install();

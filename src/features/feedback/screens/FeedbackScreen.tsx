@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 import { StackScreen } from '../../../components/common';
 import { Dialog } from '../../../components/modals';
@@ -31,6 +32,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
   }
 
   function send() {
+    Keyboard.dismiss();
     if (!v.is(draftSchema, draft)) return setStage('tooShort');
     setStage('saving');
     enqueue(draft).then(

@@ -23,17 +23,17 @@ export function MapPlaceholder() {
 
   return (
     <Page>
+      {reason === 'downloading' && (
+        <Card>
+          <DownloadProgress />
+        </Card>
+      )}
       <EmptyState
         glyph={faMap}
         title={t(reason === 'downloading' ? 'map.coming' : 'map.missing')}
         text={t(`map.reason.${reason}`)}
         action={reason === 'downloading' || reason === 'noAddress' ? undefined : action}
       />
-      {reason === 'downloading' && (
-        <Card>
-          <DownloadProgress />
-        </Card>
-      )}
     </Page>
   );
 }

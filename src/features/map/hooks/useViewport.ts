@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -51,7 +52,8 @@ export function useViewport(map: Size, frame: Size) {
   return {
     view,
     zoom,
-    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
+    // Side by side with the others, the tap would take two quick pinches for its own.
+    gesture: useCompetingGestures(useSimultaneousGestures(pinch, pan), doubleTap),
     zoomBy: (factor: number) => glide(zoom * factor, { x: frame.width / 2, y: frame.height / 2 }),
   };
 }
