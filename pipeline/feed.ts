@@ -24,6 +24,10 @@ export interface Feed {
   links: Link[];
 }
 
+/** Equal for two trips that call at the same stations in the same minutes. */
+export const timingOf = (trip: Trip): string =>
+  trip.stops.map(stop => `${stop.stationId} ${stop.time}`).join(', ');
+
 export function edgesOf(trips: Trip[]): Edge[] {
   const edges = new Map<string, Edge>();
   for (const { lineId, stops } of trips) {

@@ -2,7 +2,7 @@ import type { DayType } from '../../src/transit/model';
 import type { Call, FeedTrip } from '../feed';
 import { readOptionalTable, readTable, type Row } from './table';
 import { callAt, readSeconds } from './times';
-import { choice, Listing, readCount } from './values';
+import { choice, Listing, readCount, withoutDecimals } from './values';
 
 interface Listings {
   stops: Listing<string>;
@@ -21,7 +21,7 @@ const isBarred = (row: Row, column: string) => row.optional(column, readAccess) 
 
 function readTrainNumber(text: string): string {
   if (/[,\r\n]/.test(text)) throw new Error(`${JSON.stringify(text)} must hold no comma or line break.`);
-  return text;
+  return withoutDecimals(text);
 }
 
 function readCall(row: Row, stops: Listing<string>): CallRow {

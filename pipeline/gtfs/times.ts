@@ -1,4 +1,12 @@
-import { DAY_MINUTES, SERVICE_DAY_START, toServiceTime, twoDigits } from '../../src/transit/clock';
+import {
+  DAY_MINUTES,
+  fromServiceTime,
+  minuteAt,
+  SERVICE_DAY_START,
+  toServiceTime,
+  toStamp,
+  twoDigits,
+} from '../../src/transit/clock';
 import type { Call } from '../feed';
 
 // Indonesians write 05.07, but 0.25 is a spreadsheet's share of a day.
@@ -21,5 +29,10 @@ export const callAt = (stationId: string, seconds: number, exact = true): Call =
   seconds: seconds % 60,
   exact,
 });
+
+export const secondsOf = ({ time, seconds = 0 }: Call): number => fromServiceTime(time) * 60 + seconds;
+
+/** Jakarta's date at that moment, as "YYYY-MM-DD". */
+export const dateAt = (epochMs: number): string => toStamp(minuteAt(epochMs)).slice(0, 10);
 
 export const writeTime = ({ time, seconds = 0 }: Call): string => `${time}:${twoDigits(seconds)}`;

@@ -16,9 +16,13 @@ const DATE_FORMATS = [
   'MMMM D YYYY',
 ];
 
+/** A spreadsheet may show a whole number with decimals. */
+export const withoutDecimals = (text: string): string => text.replace(/^(\d+)[.,]00?$/, '$1');
+
 /** Any spelling that can mean only one date, as "YYYY-MM-DD". */
 export function readDate(text: string): string {
-  const words = text
+  const words = withoutDecimals(text)
+    .replace(/^(\d\d)\D(\d{3})\D(\d{3})$/, '$1$2$3')
     .replace(/[T ]0?0:00(:00)?$/, '')
     .toLowerCase()
     .split(/[\s,./-]+/)
@@ -34,7 +38,7 @@ export function readDate(text: string): string {
 }
 
 export function readCount(text: string): number {
-  if (!/^\d+([.,]00?)?$/.test(text)) throw new Error(`${JSON.stringify(text)} is not a whole number.`);
+  if (!/^\d+$/.test(withoutDecimals(text))) throw new Error(`${JSON.stringify(text)} is not a whole number.`);
   return parseInt(text, 10);
 }
 

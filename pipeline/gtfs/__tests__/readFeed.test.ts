@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { describeWithRecords } from '../../../dev/testing/recorded';
+import { timingOf } from '../../feed';
 import { RECORDED_FEED } from '../../paths';
 import { readFeed } from '../readFeed';
 import { readSeconds } from '../times';
@@ -9,7 +10,6 @@ import { readDate } from '../values';
 import { edited, SAMPLE, sampleWith } from './sample';
 
 const plain = () => readFeed(sampleWith());
-const callsOf = trip => trip.stops.map(stop => `${stop.stationId} ${stop.time}`).join(', ');
 
 test('reads trips, through trains, walks, holidays and the date', () => {
   const feed = plain();
@@ -23,7 +23,7 @@ test('reads trips, through trains, walks, holidays and the date', () => {
       { id: 'late', trainNo: '', dayType: 'weekend' },
     ],
   });
-  expect(feed.trips.map(callsOf)).toEqual([
+  expect(feed.trips.map(timingOf)).toEqual([
     'a 05:07, c 05:12',
     'c 05:15, a 13:20',
     'a 23:58, c 24:22, b 24:22',
@@ -78,6 +78,8 @@ test.each([
 
 test.each([
   '20270817',
+  '20270817.0',
+  '20,270,817',
   '2027-08-17',
   '2027/8/17',
   '2027-08-17 00:00:00',
@@ -92,6 +94,11 @@ test.each([
 test('drops seconds from times, and rounds a walk up', () => {
   expect(readFeed(edited('stop_times.txt', '05:07:00', '05:07:59')).trips[0].stops[0].time).toBe('05:07');
   expect(readFeed(edited('transfers.txt', '420', '421')).links[0].minutes).toBe(8);
+});
+
+test('reads whole numbers that are shown with decimals', () => {
+  expect(readFeed(edited('trips.txt', 'out,1', 'out,1.0'))).toEqual(plain());
+  expect(readFeed(edited('transfers.txt', '420', '420.00'))).toEqual(plain());
 });
 
 test('finds an id that was typed with capitals or spaces', () => {
@@ -109,7 +116,7 @@ test('needs none of the optional files and columns', () => {
     }),
   );
   expect(feed).toMatchObject({ date: '2026-12-21', holidays: [], links: [] });
-  expect(feed.trips.map(callsOf)).toEqual(plain().trips.map(callsOf));
+  expect(feed.trips.map(timingOf)).toEqual(plain().trips.map(timingOf));
 });
 
 test('runs a daily service on both day types, through trains included', () => {
@@ -129,7 +136,7 @@ test('leaves out a call where nobody may get on or off', () => {
   const text = SAMPLE['stop_times.txt']
     .replace('timepoint', '$&,pickup_type,drop_off_type')
     .replace('c,9,1', '$&,1,1');
-  expect(callsOf(readFeed(sampleWith({ 'stop_times.txt': text })).trips[2])).toBe('a 23:58, b 24:22');
+  expect(timingOf(readFeed(sampleWith({ 'stop_times.txt': text })).trips[2])).toBe('a 23:58, b 24:22');
 });
 
 describeWithRecords('the recorded feed', () => {
