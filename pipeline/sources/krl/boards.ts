@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+import { boardLines, otherStations } from '../../../data/krl';
+import { dayOf, dayOfDate, dayTypeOf, minuteAt, serviceDayOf } from '../../../src/transit/clock';
+import type { DayType } from '../../../src/transit/model';
+import { dateAt } from '../../gtfs/times';
+import { network } from '../../network';
+import { getJson } from '../http';
+import type { Offer, Outside } from '../source';
+import { codesOf } from '../stations';
+import { krlStations, krlTrips, squeezed, type BoardRow } from './trains';
+
+const PACE_MS = 1500;
+const GREATER_JAKARTA = 0;
+
+const text = v.string();
+const stationList = v.object({
+  data: v.array(v.object({ sta_id: text, sta_name: text, group_wil: v.number(), fg_enable: v.number() })),
+});
+const board = v.object({
+  data: v.array(v.object({ train_id: text, ka_name: text, dest: text, time_est: text, dest_time: text })),
+});
+
+const lineIds = new Map(Object.entries(boardLines).map(([name, id]) => [squeezed(name), id]));
+
+/** A board has no date, and shows the day that it is asked on. Its calendar may not know our holidays or service days. */
+function dayTypeShown(epochMs: number): DayType {
+  const minute = minuteAt(epochMs);
+  const dayType = dayTypeOf(serviceDayOf(minute), new Set(network.holidays.map(dayOfDate)));
+  if (dayType !== dayTypeOf(dayOf(minute), new Set())) {
+    throw new Error('On a holiday, or in the night between two day types, the boards could show either.');
+  }
+  return dayType;
+}
+
+async function readBoards(outside: Outside): Promise<BoardRow[]> {
+  const { data: listed } = await getJson(outside, `${outside.addresses.krl}/stations`, stationList);
+  krlStations.requireAll(
+    listed
+      .filter(
+        row => row.group_wil === GREATER_JAKARTA && row.fg_enable && !otherStations.includes(row.sta_id),
+      )
+      .map(row => krlStations.idOf(row.sta_id, row.sta_name)),
+  );
+
+  const rows: BoardRow[] = [];
+  for (const [i, stationId] of krlStations.ids.entries()) {
+    const [code] = codesOf(stationId);
+    await outside.sleep(PACE_MS);
+    outside.progress(`  board ${i + 1} of ${krlStations.ids.length}: ${code}`);
+    const url = `${outside.addresses.krl}/schedules?stationid=${code}&timefrom=00:00&timeto=23:59`;
+    for (const row of (await getJson(outside, url, board)).data) {
+      const lineId = lineIds.get(squeezed(row.ka_name));
+      const { train_id: trainNo, time_est: time, dest: destination, dest_time: arrival } = row;
+      if (lineId) rows.push({ trainNo, lineId, stationId, time, destination, arrival });
+    }
+  }
+  krlStations.requireAll(rows.map(row => row.stationId));
+  return rows;
+}
+
+export async function openKrlBoards(outside: Outside): Promise<Offer> {
+  const dayType = dayTypeShown(outside.now());
+  return {
+    date: dateAt(outside.now()),
+    dayTypes: [dayType],
+    async readTrips() {
+      const rows = await readBoards(outside);
+      if (dayTypeShown(outside.now()) !== dayType) throw new Error('The day type changed during the run.');
+      return krlTrips(rows, dayType);
+    },
+  };
+}
