@@ -1,0 +1,65 @@
+name: Daily data
+
+on:
+  schedule:
+    # 05:23 in Jakarta: the operator's boards show the day that they are asked on.
+    - cron: '23 22 * * *'
+  workflow_dispatch:
+    inputs:
+      accept-loss:
+        description: Ids of the lines that may lose over 20% of their trains, joined by commas
+        type: string
+
+permissions:
+  contents: read
+
+concurrency: data
+
+jobs:
+  publish:
+    if: vars.DATASET_REPOSITORY != ''
+    runs-on: ubuntu-latest
+    timeout-minutes: 45
+    defaults:
+      run:
+        # Naming the shell turns on pipefail, so that tee hides no failure.
+        shell: bash
+    env:
+      ACCEPT_LOSS: ${{ inputs.accept-loss }}
+      PUBLISHED: generated/published
+    steps:
+      - uses: actions/checkout@v5
+        with:
+          persist-credentials: false
+      - uses: actions/setup-node@v5
+        with:
+          node-version: 24
+          cache: npm
+      - run: npm ci
+      - uses: actions/checkout@v5
+        with:
+          repository: ${{ vars.DATASET_REPOSITORY }}
+          token: ${{ secrets.DATASET_TOKEN }}
+          path: ${{ env.PUBLISHED }}
+
+      - name: Collect and check
+        env:
+          SAMBUNG_GITHUB_TOKEN: ${{ github.token }}
+        run: |
+          from=()
+          if [ -d "$PUBLISHED/gtfs" ]; then from=(--from "$PUBLISHED/gtfs"); fi
+          npm run -s data:refresh -- "${from[@]}" --accept-loss="$ACCEPT_LOSS" |
+            tee generated/report.md "$GITHUB_STEP_SUMMARY"
+
+      - name: Publish
+        run: npm run -s data:publish -- --out "$PUBLISHED" --accept-loss="$ACCEPT_LOSS"
+
+      - name: Push
+        working-directory: ${{ env.PUBLISHED }}
+        run: |
+          git add --all
+          if git diff --cached --quiet; then exit 0; fi
+          git config user.name 'github-actions[bot]'
+          git config user.email '41898282+github-actions[bot]@users.noreply.github.com'
+          git commit -m "Refresh dataset $(jq -r .version manifest.json)" -m "$(cat ../report.md)"
+          git push

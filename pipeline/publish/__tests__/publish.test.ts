@@ -1,0 +1,133 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import * as v from 'valibot';
+import { contentsOf, scratchFolder } from '../../../dev/testing/scratch';
+import { checkDataset } from '../../../src/transit/dataset/check';
+import { manifestSchema } from '../../../src/transit/dataset/manifest';
+import { folderOf, soundFeed } from '../../checks/__tests__/soundFeed';
+import { readFeed } from '../../gtfs/readFeed';
+import { writeStoredFeed } from '../../refresh/storedFeed';
+import { inJakarta } from '../../sources/__tests__/support';
+import { publish } from '../publish';
+import { replaceFiles } from '../replace';
+
+const without = count => ({ ...soundFeed(), trips: soundFeed().trips.slice(count) });
+const halfTheMrt = () => ({
+  ...soundFeed(),
+  trips: soundFeed().trips.filter((trip, i) => trip.lineId !== 'mrt-north-south' || i % 2),
+});
+
+let out, first;
+const publishOn = (date, feed, options) =>
+  publish({
+    gtfs: feed && folderOf(feed),
+    out,
+    map: Buffer.from('a map'),
+    epochMs: inJakarta(`${date}T05:30`),
+    ...options,
+  });
+
+beforeEach(() => {
+  out = join(scratchFolder(), 'new', 'folder');
+  first = publishOn('2027-01-09', soundFeed());
+});
+
+test('lays the folder out as the app fetches it, dated in Jakarta', () => {
+  const files = contentsOf(out);
+  const entryOf = name => ({
+    version: '2027.1.9.1',
+    sha256: createHash('sha256').update(files[name]).digest('hex'),
+    fileSize: Buffer.byteLength(files[name]),
+  });
+  expect(readdirSync(out)).toEqual([
+    'CREDIT.md',
+    'dataset-2027.1.9.1.json',
+    'gtfs',
+    'manifest.json',
+    'map-2027.1.9.1.png',
+  ]);
+  expect(v.parse(manifestSchema, JSON.parse(files['manifest.json']))).toEqual({
+    ...entryOf('dataset-2027.1.9.1.json'),
+    publishedAt: '2027-01-08T22:30:00.000Z',
+    map: entryOf('map-2027.1.9.1.png'),
+  });
+  expect(checkDataset(JSON.parse(files['dataset-2027.1.9.1.json']))).toMatchObject({
+    version: '2027.1.9.1',
+    estimated: false,
+  });
+  expect(files['CREDIT.md']).toMatch(/Shiori Labs.*OpenStreetMap.*ODbL/s);
+  expect(first.report).toContain('Dataset 2027.1.9.1 is new.');
+});
+
+test('the published GTFS feed reads back as it went in', () => {
+  const byId = ({ date, holidays, links, trips }) => ({
+    date,
+    holidays,
+    links,
+    trips: Object.fromEntries(trips.map(trip => [trip.id, trip])),
+  });
+  expect(byId(readFeed(join(out, 'gtfs')))).toEqual(byId(soundFeed()));
+});
+
+test('unchanged data changes no file, and a later date alone makes no version', () => {
+  const before = contentsOf(out);
+  publishOn('2027-01-10', { ...soundFeed(), trips: soundFeed().trips.reverse() });
+  expect(contentsOf(out)).toEqual(before);
+  expect(publishOn('2027-01-11', { ...soundFeed(), date: '2027-01-11' }).manifest).toEqual(first.manifest);
+});
+
+test('each change gets a newer version, and earlier files stay', () => {
+  const before = contentsOf(out)['dataset-2027.1.9.1.json'];
+  const manifests = ['2027-01-09', '2027-01-10', '2027-01-05'].map(
+    (date, i) => publishOn(date, without(i + 1)).manifest,
+  );
+  expect(manifests.map(manifest => manifest.version)).toEqual(['2027.1.9.2', '2027.1.10.1', '2027.1.10.2']);
+  expect(manifests[2].map).toEqual(first.manifest.map);
+  expect(contentsOf(out)['dataset-2027.1.9.1.json']).toBe(before);
+});
+
+test('the map has a version of its own', () => {
+  const { manifest } = publishOn('2027-01-10', soundFeed(), { map: Buffer.from('redrawn') });
+  expect(manifest).toMatchObject({ version: '2027.1.9.1', map: { version: '2027.1.10.1' } });
+  expect(contentsOf(out)).toMatchObject({ 'map-2027.1.9.1.png': 'a map', 'map-2027.1.10.1.png': 'redrawn' });
+});
+
+function misprinted() {
+  const gtfs = folderOf(soundFeed());
+  const path = join(gtfs, 'stop_times.txt');
+  writeFileSync(path, readFileSync(path, 'utf8').replace(/:30,(?=\D)/, ':3O,'));
+  return gtfs;
+}
+
+test.each([
+  ['stop_times.txt, line 2: departure_time', misprinted],
+  ['is older than the published one', () => folderOf({ ...without(1), date: '2027-01-03' })],
+  ['--accept-loss mrt-north-south', () => folderOf(halfTheMrt())],
+  [
+    'Estimated times are never published',
+    () => folderOf(JSON.parse(JSON.stringify(soundFeed()).replaceAll('"exact":true', '"exact":false'))),
+  ],
+])('writes nothing, and says: %s', (message, gtfs) => {
+  const before = contentsOf(out);
+  expect(() => publishOn('2027-01-10', undefined, { gtfs: gtfs() })).toThrow(message);
+  expect(contentsOf(out)).toEqual(before);
+});
+
+test('a loss in a feed that was edited in place must be accepted too', () => {
+  const gtfs = join(out, 'gtfs');
+  writeStoredFeed(gtfs, halfTheMrt());
+  writeFileSync(join(gtfs, 'notes.ods'), 'mine');
+  expect(() => publishOn('2027-01-10', undefined, { gtfs })).toThrow('lost over 20%');
+  expect(
+    publishOn('2027-01-10', undefined, { gtfs, acceptedLosses: ['mrt-north-south'] }).manifest.version,
+  ).toBe('2027.1.10.1');
+  expect(contentsOf(gtfs)['notes.ods']).toBe('mine');
+});
+
+test('a write that fails half-way leaves the folder as it was', () => {
+  mkdirSync(join(out, 'gtfs', 'blocked'));
+  const before = contentsOf(out);
+  expect(() => replaceFiles(join(out, 'gtfs'), { 'trips.txt': '', blocked: '' })).toThrow('EISDIR');
+  expect(contentsOf(out)).toEqual(before);
+});
