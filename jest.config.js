@@ -7,6 +7,14 @@ const shipsModernSyntax = [
   'standard-navigation',
 ];
 
+const reactNative = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  transformIgnorePatterns: [`node_modules/(?!(${shipsModernSyntax.join('|')})/)`],
+};
+
 module.exports = {
   testTimeout: 60_000,
   reporters: ['default', '<rootDir>/dev/testing/skipReporter.js'],
@@ -18,14 +26,10 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
     },
     {
+      ...reactNative,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      roots: ['src'],
-      testMatch: ['**/*.test.{ts,tsx}'],
+      roots: ['src', 'scripts'],
       testPathIgnorePatterns: ['<rootDir>/src/(transit|i18n)/'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-      transformIgnorePatterns: [`node_modules/(?!(${shipsModernSyntax.join('|')})/)`],
     },
   ],
 };

@@ -1,0 +1,18 @@
+import { checkBundle } from '../bundle';
+
+const sources = ['index.js', 'src/app/App.tsx', 'generated/dataset.json', 'node_modules/react/index.js'];
+
+test("a bundle of the app's own files passes at the limit, and fails over it", () => {
+  expect(() => checkBundle({ sources, bytecodeBytes: 5_000_000 })).not.toThrow();
+  expect(() => checkBundle({ sources, bytecodeBytes: 5_010_000 })).toThrow('5.01 MB, over 5.00 MB');
+});
+
+test.each([
+  'dev/standIns/index.ts',
+  'pipeline/paths.ts',
+  'data/stations.ts',
+  'bench/node_modules/minotor/index.js',
+  'node_modules/react-native-web/dist/index.js',
+])('a bundle with %s in it fails', stray => {
+  expect(() => checkBundle({ sources: [...sources, stray], bytecodeBytes: 0 })).toThrow(stray);
+});
