@@ -31,5 +31,14 @@ module.exports = {
       roots: ['src', 'scripts'],
       testPathIgnorePatterns: ['<rootDir>/src/(transit|i18n)/'],
     },
+    // The phone's entry, with each platform's own files.
+    ...['android', 'ios'].map(platform => ({
+      ...reactNative,
+      displayName: platform,
+      roots: ['__tests__'],
+      globals: { PHONE: platform },
+      haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+      setupFiles: [...reactNative.setupFiles, '<rootDir>/dev/testing/nativeLibraries.js'],
+    })),
   ],
 };
