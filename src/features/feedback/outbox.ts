@@ -58,17 +58,22 @@ const patch = (id: string, change: Partial<FeedbackItem>) =>
 
 export const requeue = (id: string) => patch(id, { status: 'queued', failures: 0 });
 
-async function send(endpoint: FeedbackEndpoint, { failures, ...item }: FeedbackItem) {
-  try {
-    await endpoint.send(item);
-    await patch(item.id, { status: 'sent' });
-  } catch {
-    if (!(await services().connectivity.isOnline())) return;
-    await patch(item.id, {
-      failures: failures + 1,
-      status: failures + 1 < MAX_FAILURES ? 'queued' : 'failed',
-    });
-  }
+async function send(endpoint: FeedbackEndpoint, item: FeedbackItem): Promise<unknown> {
+  const { connectivity } = services();
+  const { failures, ...fields } = item;
+  let reconnected = false;
+  const stopWatching = connectivity.onReturn(() => (reconnected = true));
+  const [attempt] = await Promise.allSettled([endpoint.send(fields)]);
+  stopWatching();
+
+  if (attempt.status === 'fulfilled') return patch(item.id, { status: 'sent' });
+  // Losing the network is not the endpoint's failure.
+  if (!(await connectivity.isOnline())) return;
+  if (reconnected) return send(endpoint, item);
+  return patch(item.id, {
+    failures: failures + 1,
+    status: failures + 1 < MAX_FAILURES ? 'queued' : 'failed',
+  });
 }
 
 /** Tries each queued item once, oldest first, with any that are queued meanwhile. */

@@ -40,6 +40,14 @@ export const checkForUpdates = oneAtATime(async (host: DatasetHost): Promise<Out
   return status;
 });
 
+export const succeeded = (outcome: Outcome) => outcome === 'current' || outcome === 'updated';
+
+export function outcomeText(outcome: Outcome): string {
+  const version = shortVersion(useDataset.getState().version);
+  const text = i18n.t(`updates.${outcome}`, { version });
+  return succeeded(outcome) ? text : `${i18n.t('updates.kept', { version })}. ${text}`;
+}
+
 function isDue(): boolean {
   const { installed, lastCheckedAt } = useDatasetMeta.getState();
   // A newer download that is not in use was found damaged.
@@ -55,7 +63,7 @@ export async function checkIfDue() {
   const wanted = useSettings.getState().autoUpdate && useCheck.getState().status !== 'needsApp';
   if (!datasetHost || !wanted || !isDue() || !(await connectivity.isOnline())) return;
   const outcome = await checkForUpdates(datasetHost);
-  const version = shortVersion(useDataset.getState().version);
-  if (outcome === 'updated') showToast({ text: i18n.t('updates.updated', { version }) });
-  if (outcome === 'needsApp') showToast({ text: i18n.t('updates.needsApp'), tone: 'error' });
+  if (outcome === 'updated' || outcome === 'needsApp') {
+    showToast({ text: outcomeText(outcome), tone: succeeded(outcome) ? 'good' : 'error' });
+  }
 }

@@ -9,7 +9,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Badge, IconButton, Row } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
 import { useViewport } from '../hooks/useViewport';
-import { fit, MAX_ZOOM, type Size } from '../viewport';
+import { bounded, fit, MAX_ZOOM, type Size } from '../viewport';
 
 const BUTTONS = [
   { label: 'map.zoomOut', glyph: faMinus, factor: 1 / 2, limit: 1 },
@@ -26,7 +26,7 @@ export function MapViewer({ uri, aspect }: { uri: string; aspect: number }) {
   // iOS decodes an image at the size of its layout, so it is laid out at the full zoom and scaled down.
   const full = { width: map.width * MAX_ZOOM, height: map.height * MAX_ZOOM };
   const placed = useAnimatedStyle(() => {
-    const now = view.get();
+    const now = bounded(view.get(), map, frame);
     return { transform: [{ translateX: now.x }, { translateY: now.y }, { scale: now.zoom / MAX_ZOOM }] };
   });
 

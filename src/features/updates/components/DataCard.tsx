@@ -1,23 +1,20 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { AccessibilityInfo } from 'react-native';
 import { useWording } from '../../../components/common';
 import { Badge, Button, Card, Notice, Row, Stack, Text } from '../../../components/ui';
 import { services } from '../../../services';
 import { useSettings } from '../../../store/useSettings';
 import { clockText, dayOf, minuteAt } from '../../../transit/clock';
 import { shortVersion } from '../../../transit/dataset/version';
-import { checkForUpdates, useCheck, type Outcome } from '../check';
+import { checkForUpdates, outcomeText, succeeded, useCheck, type Outcome } from '../check';
 import { useDatasetMeta } from '../install';
 import { SwitchRow } from './SwitchRow';
 
-function OutcomeNotice({ outcome, version }: { outcome: Outcome; version: string }) {
-  const { t } = useWording();
-  if (outcome === 'current' || outcome === 'updated') {
-    return <Notice tone="good" glyph={faCircleCheck} text={t(`updates.${outcome}`, { version })} />;
-  }
-  const text = `${t('updates.kept', { version })}. ${t(`updates.${outcome}`)}`;
-  return <Notice tone="error" glyph={faCircleExclamation} text={text} />;
-}
+const GOOD = { tone: 'good', glyph: faCircleCheck } as const;
+const BAD = { tone: 'error', glyph: faCircleExclamation } as const;
+
+const announce = (outcome: Outcome) => AccessibilityInfo.announceForAccessibility(outcomeText(outcome));
 
 export function DataCard() {
   const { t, dataset, date } = useWording();
@@ -43,12 +40,14 @@ export function DataCard() {
       </Stack>
       {datasetHost ? (
         <>
-          {status && status !== 'checking' && <OutcomeNotice outcome={status} version={version} />}
+          {status && status !== 'checking' && (
+            <Notice text={outcomeText(status)} {...(succeeded(status) ? GOOD : BAD)} />
+          )}
           <Button
             look="tinted"
             label={t(status === 'checking' ? 'updates.checking' : 'updates.check')}
             disabled={status === 'checking'}
-            onPress={() => checkForUpdates(datasetHost)}
+            onPress={() => checkForUpdates(datasetHost).then(announce)}
           />
           <SwitchRow
             label={t('updates.auto')}
