@@ -7,7 +7,7 @@ const MAX_MEGABYTES = 60;
 const HEADER_WITHIN_ROWS = 10;
 const DELIMITERS = [',', ';', '\t'];
 
-const AS_SPREADSHEETS_SAVE: Options = {
+export const AS_SPREADSHEETS_SAVE: Options = {
   bom: true,
   record_delimiter: ['\n', '\r\n', '\r'],
   relax_column_count: true,

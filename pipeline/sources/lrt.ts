@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import * as v from 'valibot';
 import { DAY_TYPES } from '../../src/transit/model';
 import type { Call, FeedTrip } from '../feed';
+import { AS_SPREADSHEETS_SAVE } from '../gtfs/table';
 import { callAt, dateAt, readSeconds } from '../gtfs/times';
 import { getJson, getText } from './http';
 import type { Offer, Outside } from './source';
@@ -26,9 +27,9 @@ const fileOf = ({ line, terminusId, dayType }: Way, stationId: string) =>
 
 function readBoard(name: string, text: string, stationId: string): Call[] {
   try {
-    return parse(text, { skip_empty_lines: true, trim: true }).map(([time]) =>
-      callAt(stationId, readSeconds(time)),
-    );
+    const rows = parse(text, AS_SPREADSHEETS_SAVE);
+    if (rows.length === 0) throw new Error('the file is empty.');
+    return rows.map(([time]) => callAt(stationId, readSeconds(time)));
   } catch (error) {
     throw new Error(`${name}: ${(error as Error).message}`);
   }
