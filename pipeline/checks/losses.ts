@@ -1,29 +1,10 @@
-import type { DatasetFile } from '../../src/transit/dataset/format';
 import { DAY_TYPES, type DayType, type Trip } from '../../src/transit/model';
 import { network } from '../network';
 
 const MOST_LOST_PERCENT = 20;
 
-type TrainCount = (lineId: string, dayType: DayType) => number;
-
 export const tripsOn = (trips: Trip[], lineId: string, dayType: DayType): Trip[] =>
   trips.filter(trip => trip.lineId === lineId && trip.dayType === dayType);
-
-export const countTrips =
-  (trips: Trip[]): TrainCount =>
-  (lineId, dayType) =>
-    tripsOn(trips, lineId, dayType).length;
-
-export const countPublished =
-  ({ patterns, lines }: Pick<DatasetFile, 'patterns' | 'lines'>): TrainCount =>
-  (lineId, dayType) =>
-    patterns.reduce(
-      (total, pattern) =>
-        total +
-        pattern[dayType].gaps.length *
-          pattern.sections.filter(({ line }) => lines[line].id === lineId).length,
-      0,
-    );
 
 /** Reads the value of --accept-loss. */
 export function readLineIds(text = ''): string[] {
@@ -34,11 +15,16 @@ export function readLineIds(text = ''): string[] {
   return ids;
 }
 
-export function checkLosses(before: TrainCount, after: TrainCount, acceptedLineIds: string[]) {
+export function checkLosses(before: Trip[], after: Trip[], acceptedLineIds: string[]) {
   const losses = network.lines
     .filter(({ id }) => !acceptedLineIds.includes(id))
     .flatMap(({ id }) =>
-      DAY_TYPES.map(dayType => ({ id, dayType, had: before(id, dayType), has: after(id, dayType) })),
+      DAY_TYPES.map(dayType => ({
+        id,
+        dayType,
+        had: tripsOn(before, id, dayType).length,
+        has: tripsOn(after, id, dayType).length,
+      })),
     )
     .filter(({ had, has }) => 100 * (had - has) > MOST_LOST_PERCENT * had);
   if (losses.length === 0) return;

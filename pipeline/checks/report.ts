@@ -1,6 +1,6 @@
 import { dayOf, dayOfDate, minuteAt } from '../../src/transit/clock';
 import { DAY_TYPES, type Trip } from '../../src/transit/model';
-import { timingOf, type Feed } from '../feed';
+import { timingOf } from '../feed';
 import { network } from '../network';
 import type { StoredFeed } from '../refresh/storedFeed';
 import { tripsOn } from './losses';
@@ -16,21 +16,18 @@ function table([header, ...rows]: string[][]): string {
 }
 
 /** A train with no number is known by its first departure. */
-const timingsByTrain = (trips: Trip[]) =>
-  new Map(
-    trips.map(trip => [
-      trip.trainNo || `${trip.stops[0].time} to ${trip.stops[1].stationId}`,
-      timingOf(trip),
-    ]),
-  );
+const nameOf = (trip: Trip) => trip.trainNo || `${trip.stops[0].time} to ${trip.stops[1].stationId}`;
+const nameAndTimes = (trip: Trip) => `${nameOf(trip)} ${timingOf(trip)}`;
+
+function notAmong(others: Trip[], trips: Trip[], keyOf: (trip: Trip) => string): Trip[] {
+  const keys = new Set(others.map(keyOf));
+  return trips.filter(trip => !keys.has(keyOf(trip)));
+}
 
 export function describeChange(before: Trip[], after: Trip[]): string {
-  const [old, current] = [before, after].map(timingsByTrain);
-  const counts = {
-    added: [...current.keys()].filter(train => !old.has(train)).length,
-    removed: [...old.keys()].filter(train => !current.has(train)).length,
-    changed: [...current].filter(([train, timing]) => (old.get(train) ?? timing) !== timing).length,
-  };
+  const [gone, fresh] = [notAmong(after, before, nameAndTimes), notAmong(before, after, nameAndTimes)];
+  const added = notAmong(gone, fresh, nameOf).length;
+  const counts = { added, removed: notAmong(fresh, gone, nameOf).length, changed: fresh.length - added };
   const changes = Object.entries(counts).flatMap(([kind, count]) => (count > 0 ? `${count} ${kind}` : []));
   const [wasThrough, through] = [before, after].map(trips => trips.filter(trip => trip.continuesAs).length);
   if (through !== wasThrough) changes.push(`${through} through (was ${wasThrough})`);
@@ -47,10 +44,10 @@ export function holidayWarnings(holidays: string[], epochMs: number): string[] {
 }
 
 /** What happened in a run, the date of each source, and what changed on each line. */
-export function reportOn(feed: StoredFeed, last: Feed | undefined, notes: string[], epochMs: number): string {
+export function reportOn(feed: StoredFeed, before: Trip[], notes: string[], epochMs: number): string {
   const changesOn = (lineId: string) =>
     DAY_TYPES.map(dayType =>
-      describeChange(tripsOn(last?.trips ?? [], lineId, dayType), tripsOn(feed.trips, lineId, dayType)),
+      describeChange(tripsOn(before, lineId, dayType), tripsOn(feed.trips, lineId, dayType)),
     );
   return [
     [...notes, ...holidayWarnings(network.holidays, epochMs)].map(note => `- ${note}`).join('\n'),

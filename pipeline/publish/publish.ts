@@ -1,7 +1,5 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import * as v from 'valibot';
-import { datasetSchema } from '../../src/transit/dataset/format';
 import {
   datasetFileName,
   MANIFEST_FILE,
@@ -12,13 +10,14 @@ import {
 } from '../../src/transit/dataset/manifest';
 import { isNewer, versionOf } from '../../src/transit/dataset/version';
 import { checkFeed } from '../checks/checkFeed';
-import { checkLosses, countPublished, countTrips } from '../checks/losses';
+import { checkLosses } from '../checks/losses';
 import { reportOn } from '../checks/report';
 import { dateAt } from '../gtfs/times';
 import { network } from '../network';
 import { readStoredFeed, writeStoredFeed } from '../refresh/storedFeed';
 import { readJsonFile } from '../sources/shape';
 import { describeFile } from './hostedFile';
+import { publishedTrips } from './publishedTrips';
 import { replaceFile } from './replace';
 
 export const FEED_FOLDER = 'gtfs';
@@ -62,9 +61,8 @@ export function publish({ gtfs, out, map, epochMs, acceptedLosses = [] }: Public
   const file = checkFeed(feed);
   const last = readJsonFile(manifestSchema, at(MANIFEST_FILE));
   // Against the dataset that riders have, since the published feed may have been edited in place.
-  const inUse =
-    last && readJsonFile(v.pick(datasetSchema, ['lines', 'patterns']), at(datasetFileName(last.version)));
-  if (inUse) checkLosses(countPublished(inUse), countTrips(feed.trips), acceptedLosses);
+  const inUse = last ? publishedTrips(at(datasetFileName(last.version))) : [];
+  checkLosses(inUse, feed.trips, acceptedLosses);
 
   const datasetAs = (version: string) => Buffer.from(JSON.stringify({ ...file, version }));
   const dataset = entryFor(datasetAs, dateAt(epochMs), last);
@@ -85,5 +83,5 @@ export function publish({ gtfs, out, map, epochMs, acceptedLosses = [] }: Public
   const state = (now: HostedFile, before?: HostedFile) =>
     `${now.version} is ${now.version === before?.version ? 'unchanged' : 'new'}`;
   const outcome = `Dataset ${state(dataset, last)}. Map ${state(manifest.map, last?.map)}.`;
-  return { manifest, outcome, report: reportOn(feed, lastFeed, [outcome], epochMs) };
+  return { manifest, outcome, report: reportOn(feed, inUse, [outcome], epochMs) };
 }

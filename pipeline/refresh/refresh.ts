@@ -1,6 +1,6 @@
 import type { Link } from '../../src/transit/model';
 import { checkFeed } from '../checks/checkFeed';
-import { checkLosses, countTrips } from '../checks/losses';
+import { checkLosses } from '../checks/losses';
 import { reportOn } from '../checks/report';
 import type { Feed } from '../feed';
 import { network } from '../network';
@@ -33,7 +33,8 @@ export async function refresh(
   if (start.last) notes.push(...overruled(start.last));
   outside.progress('Checking the feed');
   checkFeed(feed);
-  checkLosses(countTrips(start.last?.trips ?? []), countTrips(feed.trips), acceptedLosses);
+  const before = start.last?.trips ?? [];
+  checkLosses(before, feed.trips, acceptedLosses);
   writeStoredFeed(folder, feed);
-  return reportOn(feed, start.last, [...start.notes, ...notes], outside.now());
+  return reportOn(feed, before, [...start.notes, ...notes], outside.now());
 }

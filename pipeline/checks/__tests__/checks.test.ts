@@ -46,12 +46,12 @@ test('refuses estimated times', () => {
 });
 
 test('a line may lose 20% of a day type’s trains, and more only by name', () => {
-  const check = (left, accepted) => () =>
-    checkLosses(
-      () => 100,
-      (lineId, dayType) => (lineId === 'krl-bogor' && dayType === 'weekend' ? left : 100),
-      readLineIds(accepted),
+  const trains = (weekday, weekend) =>
+    Object.entries({ weekday, weekend }).flatMap(([dayType, count]) =>
+      Array(count).fill({ lineId: 'krl-bogor', dayType }),
     );
+  const check = (left, accepted) => () =>
+    checkLosses(trains(100, 100), trains(150, left), readLineIds(accepted));
   expect(check(80)).not.toThrow();
   expect(check(79)).toThrow(/krl-bogor has 79 of its 100 weekend trains.*--accept-loss krl-bogor\./);
   expect(check(79, 'lrt-bekasi')).toThrow('krl-bogor has 79');
@@ -61,7 +61,7 @@ test('a line may lose 20% of a day type’s trains, and more only by name', () =
 
 test('counts the trains added, removed and changed', () => {
   const [early, slower, late] = ['a 06:00, b 06:05', 'a 06:00, b 06:06', 'a 09:00, b 09:05'];
-  expect(describeChange([trip(early), trip(late)], [trip(late), trip(early)])).toBe('2: unchanged');
+  expect(describeChange([trip(early), trip(slower)], [trip(slower), trip(early)])).toBe('2: unchanged');
   expect(describeChange([trip(early), trip(late)], [trip(slower)])).toBe('1: 1 removed, 1 changed');
   expect(describeChange([trip(early, '1')], [trip(late, '1'), trip(early, '3')])).toBe(
     '2: 1 added, 1 changed',
@@ -75,5 +75,5 @@ test('warns when the holiday list has under 60 days left', () => {
   const on = date => holidayWarnings(['2027-12-26', '2027-08-17'], inJakarta(`${date}T06:00`));
   expect(on('2027-10-27')).toEqual([]);
   expect(on('2027-10-28')).toEqual([expect.stringMatching(/59 days left.*data\/holidays\.ts/)]);
-  expect(reportOn(soundFeed(), undefined, [], inJakarta('2099-01-01T06:00'))).toContain('has 0 days left');
+  expect(reportOn(soundFeed(), [], [], inJakarta('2099-01-01T06:00'))).toContain('has 0 days left');
 });

@@ -3,6 +3,7 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { contentsOf, scratchFolder } from '../../../dev/testing/scratch';
+import { fromServiceTime, toServiceTime } from '../../../src/transit/clock';
 import { checkDataset } from '../../../src/transit/dataset/check';
 import { manifestSchema } from '../../../src/transit/dataset/manifest';
 import { folderOf, soundFeed } from '../../checks/__tests__/soundFeed';
@@ -112,6 +113,18 @@ test.each([
   const before = contentsOf(out);
   expect(() => publishOn('2027-01-10', undefined, { gtfs: gtfs() })).toThrow(message);
   expect(contentsOf(out)).toEqual(before);
+});
+
+test('the report shows a time that was corrected in place, and no other change', () => {
+  const feed = soundFeed();
+  const [call] = feed.trips
+    .find(trip => trip.lineId === 'lrt-bekasi' && trip.dayType === 'weekend')
+    .stops.slice(-1);
+  call.time = toServiceTime(fromServiceTime(call.time) + 1);
+  writeStoredFeed(join(out, 'gtfs'), feed);
+  const { report } = publishOn('2027-01-10', undefined, { gtfs: join(out, 'gtfs') });
+  expect(report).toMatch(/LRT Bekasi +\| \d+: unchanged +\| \d+: 1 changed /);
+  expect(report.match(/: unchanged/g)).toHaveLength(15);
 });
 
 test('a loss in a feed that was edited in place must be accepted too', () => {
