@@ -4,20 +4,27 @@ import { gapsOf, groupRuns, timesOf, type Run } from '../dataset/patterns';
 import type { Feed } from '../feed';
 import { partsBetween, type DayPart, type SummaryRow } from './summary';
 
-/** A rarer pattern has no interval to speak of. */
-const MAIN_PATTERN_TRAINS = 3;
+/** A pattern that runs once a day is left out, unless it starts this early: then it is some station's first train. */
+const OPENING = '05:30';
 
 const median = (values: number[]) => values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
+/** How many gaps between trains have passed by a time, the present one in part. */
+const gapsUntil = (starts: number[], time: number) =>
+  gapsOf(starts).reduce(
+    (sum, gap, i) => sum + (time > starts[i] ? Math.min(1, (time - starts[i]) / gap) : 0),
+    0,
+  );
+
 function rowOf(runs: Run[]): SummaryRow {
   const trains = runs.map(timesOf);
-  const starts = trains.map(([start]) => start);
   const offsets = trains[0].map((_, call) => median(trains.map(times => times[call] - times[0])));
   // At the usual pace, the last train must be no later than the real one at any station.
   const last = Math.min(...trains[trains.length - 1].map((time, call) => time - offsets[call]));
+  const starts = trains.map(([start]) => Math.min(start, last));
   const intervals = partsBetween(starts[0], last).map(({ part, from, until }) => {
-    const count = starts.filter(start => from <= start && start < until).length;
-    return [part, count === 0 ? '' : String(Math.max(1, Math.round((until - from) / count)))];
+    const count = gapsUntil(starts, until) - gapsUntil(starts, from);
+    return [part, until > from ? String(Number(((until - from) / count).toPrecision(3))) : ''];
   });
   const hops = gapsOf(offsets);
   const stationIds = runs[0].flatMap(trip => trip.stops.map(stop => stop.stationId));
@@ -35,5 +42,5 @@ export const summarise = (feed: Feed): SummaryRow[] =>
   groupRuns(feed.trips)
     .filter(([run]) => run.every(trip => trip.lineId === run[0].lineId))
     .flatMap(runs => DAY_TYPES.map(dayType => runs.filter(([trip]) => trip.dayType === dayType)))
-    .filter(runs => runs.length >= MAIN_PATTERN_TRAINS)
+    .filter(runs => runs.length > 1 || runs.some(([trip]) => trip.stops[0].time < OPENING))
     .map(rowOf);

@@ -4,11 +4,11 @@ export const SUMMARY_FILE = resolve(__dirname, '../../data/service.csv');
 
 /** The parts of the day, by the hours in which a train starts. */
 export const DAY_PARTS = {
-  early: [3, 6],
-  morning: [6, 9],
-  daytime: [9, 16],
-  evening: [16, 20],
-  late: [20, 27],
+  early: [3, 7],
+  morning: [7, 10],
+  midday: [10, 14],
+  afternoon: [14, 19],
+  evening: [19, 27],
 };
 export type DayPart = keyof typeof DAY_PARTS;
 
