@@ -40,25 +40,25 @@ export function storedStore<T extends object>({ key, version, schema, initial, s
     return turn;
   }
 
-  async function decode(text: string): Promise<T> {
+  function decode(text: string): { stored: T; sound: boolean } {
     const record = v.safeParse(envelope, text);
     const data = record.success && record.output.version === version ? record.output.data : undefined;
-    const parsed = v.safeParse(schema, data);
-    if (parsed.success) return parsed.output;
-    const rescued = salvage?.(data) ?? initial;
-    await services().storage.write(`${key}.unreadable.${services().now()}`, text);
-    await write(rescued);
-    useStorageTrouble.setState({ trouble: 'unreadable' });
-    return rescued;
+    const { success, output } = v.safeParse(schema, data);
+    return { stored: success ? output : (salvage?.(data) ?? initial), sound: success };
   }
 
   async function read() {
     const text = await services().storage.read(key);
-    const stored = text === null ? initial : await decode(text);
+    const { stored, sound } = text === null ? { stored: initial, sound: true } : decode(text);
     store.setState(
       early.reduce((state, change) => ({ ...state, ...change(state) }), stored),
       true,
     );
+    if (text !== null && !sound) {
+      useStorageTrouble.setState({ trouble: 'unreadable' });
+      await services().storage.write(`${key}.unreadable.${services().now()}`, text);
+      await write(stored);
+    }
     early = [];
     isRead = true;
   }
