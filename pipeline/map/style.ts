@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { lightColours } from '../../src/theme/colours';
 
 export const PIXELS_PER_CELL = 24;
 
@@ -11,13 +12,13 @@ export const FONT = {
 };
 
 export const COLOURS = {
-  ground: '#FFFFFF',
+  ground: lightColours.card,
   sea: '#E4F1FA',
   seaInk: '#3B6B8F',
   panel: '#F5F6F8',
-  ink: '#1A1A1A',
-  quiet: '#5F6775',
-  brand: '#1344FF',
+  ink: lightColours.text,
+  quiet: lightColours.quiet,
+  brand: lightColours.accent,
 };
 
 /** In cells, as are the sizes of type. */

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { lightColours, type Colours } from './tokens';
+import { lightColours, type Colours } from './colours';
 
+export * from './colours';
 export * from './tokens';
 export { inkOn } from './contrast';
 
