@@ -7,13 +7,17 @@ import { platformSteps, walkSteps } from './walks';
 
 type Place = Guide['places'][number];
 
-const changes = Object.keys(changeSteps).map((id): Place => [id, id]);
 const walks = walkSteps.map(([fromId, toId]): Place => [fromId, toId]);
+/** A change of train can also fall at either end of a walk. */
+const besideWalks = [...new Set(walks.flat())].map((id): Place => [id, id]);
+const changes = [...Object.keys(changeSteps).map((id): Place => [id, id]), ...besideWalks];
+const endingAt = (wanted: (id: string) => boolean) =>
+  [...walks, ...besideWalks].filter(([, toId]) => wanted(toId));
 
 export const guides: Guide[] = [
   { places: changes, steps: [step('Stay inside the gates.', 'Tetap di dalam stasiun, jangan tap out.')] },
   { places: walks, steps: [step('Tap out at the gates.', 'Tap out di gerbang tiket.', { off: {} })] },
-  ...changes.map(place => ({ places: [place], steps: changeSteps[place[0]] })),
+  ...Object.entries(changeSteps).map(([id, steps]): Guide => ({ places: [[id, id]], steps })),
   ...walkSteps.map(([fromId, toId, ...steps]): Guide => ({ places: [[fromId, toId]], steps })),
   {
     places: walks,
@@ -26,10 +30,10 @@ export const guides: Guide[] = [
     ],
   },
   ...Object.entries(platformSteps).map(([id, steps]) => ({
-    places: walks.filter(([, toId]) => toId === id),
+    places: endingAt(toId => toId === id),
     steps,
   })),
-  { places: walks.filter(([, toId]) => !(toId in platformSteps)), steps: [followSigns] },
+  { places: endingAt(toId => !(toId in platformSteps)), steps: [followSigns] },
   {
     places: [...changes, ...walks],
     steps: [step('Check the train’s sign: {sign}.', 'Periksa papan tujuan kereta: {sign}.', { on: {} })],

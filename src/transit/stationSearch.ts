@@ -4,7 +4,7 @@ import { isOneSlipFrom, spellingsOf, wordsOf } from './spelling';
 
 /** Shorter than this, a slip would match half the network. */
 const SLIP_MIN_LETTERS = 3;
-const FILLERS = ['stasiun', 'st', 'station', 'jabodebek'];
+const FILLERS = ['st', 'station', 'jabodebek'];
 
 export interface StationMatch {
   station: Station;
@@ -61,7 +61,10 @@ export function createStationSearch(dataset: Dataset): (query: string) => Statio
   return query => {
     const words = wordsOf(query);
     const mode = MODES.find(name => words.includes(name.toLowerCase()));
-    const typed = words.filter(word => word !== mode?.toLowerCase() && !FILLERS.includes(word)).join('');
+    const typed = words
+      .filter(word => word !== mode?.toLowerCase() && !FILLERS.includes(word))
+      .join('')
+      .replace(/^stasiun/, '');
     const candidates = entries.filter(({ station }) => !mode || station.modes.includes(mode));
 
     const matches = new Map<Station, StationMatch>();

@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderPart } from '../../../../dev/testing/renderPart';
+import { provideServices } from '../../../services';
+import { Dial } from '../components/Dial';
+
+it('lets a screen reader turn it one step either way, round the top too, with a tick each', () => {
+  const [tick, onChange] = [jest.fn(), jest.fn()];
+  provideServices({ haptics: { tick } });
+  renderPart(<Dial label="Minute" value={59} steps={60} markEvery={10} width={150} onChange={onChange} />);
+  for (const actionName of ['increment', 'decrement']) {
+    fireEvent(screen.getByLabelText('Minute'), 'accessibilityAction', { nativeEvent: { actionName } });
+  }
+  expect([onChange.mock.calls.flat(), tick.mock.calls.length]).toEqual([[0, 58], 2]);
+});
