@@ -1,0 +1,81 @@
+import { bookmark, TO_KARET } from './support/bookmarks';
+import { expect, test } from './support/test';
+import { longPress, swipe } from './support/touch';
+
+async function openSaved(app, bookmarks) {
+  await app.open({ online: false, stored: { bookmarks: { bookmarks } } });
+  await app.tab('Saved');
+}
+
+test('acceptance 9: bookmark a route, reopen it from Saved, and swipe it away', async ({ app }) => {
+  await app.open();
+  await app.tab('Saved');
+  await app.tap('Plan a route');
+  await app.findRoute('Bogor', 'Tebet');
+  await app.tap('Save route');
+  await expect(app.text('Route saved')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Swap origin and destination');
+  await app.set({ now: '2027-01-12T15:00' });
+  await app.restart();
+
+  await app.tab('Saved');
+  await app.tap(/^Bogor → Tebet/);
+  await expect(app.button(/^At ≈?15:\d\d, board at Bogor/)).toBeVisible();
+  await app.tap('Back');
+  await expect(app.button('From: Bogor')).toBeVisible();
+
+  await app.tab('Saved');
+  await swipe(app.button(/^Bogor → Tebet/), -240);
+  await expect(app.text('No saved routes yet')).toBeVisible();
+  expect(await app.effects()).toContain('tap');
+});
+
+test('a short swipe deletes nothing, and Undo brings back a long one', async ({ app }) => {
+  await openSaved(app, [bookmark('Work')]);
+  await swipe(app.button(/^Work/), -60);
+  await swipe(app.button(/^Work/), 240);
+  await app.tap('Undo');
+  await expect(app.button(/^Work/)).toBeInViewport();
+  expect((await app.effects()).filter(effect => effect === 'tap')).toHaveLength(1);
+});
+
+test('a long press renames, up to 40 characters, and the name stays plain text', async ({ app, page }) => {
+  await openSaved(app, [bookmark('Work')]);
+  await longPress(app.button(/^Work/));
+  await app.role('textbox', 'Name').fill(' ');
+  await app.tap('Save');
+  await expect(app.text('Type a name for this route.')).toBeVisible();
+  await app.role('textbox', 'Name').clear();
+  await page.keyboard.insertText(`<b>{{x}}</b> $t(saved.title) ${'a'.repeat(30)}`);
+  await app.tap('Save');
+  await app.restart();
+  await app.tab('Saved');
+  await expect(app.text(/^<b>/)).toHaveText(`<b>{{x}}</b> $t(saved.title) ${'a'.repeat(11)}`);
+});
+
+test('flags and keeps a route whose station has gone, and outlives a damaged neighbour', async ({ app }) => {
+  await openSaved(app, [bookmark('Old office', TO_KARET), { id: 7 }, bookmark('Work')]);
+  await expect(app.text('Some saved data could not be read')).toBeVisible();
+  await expect(app.button(/^Old office/)).toContainText(/Bogor → Karet.*Station unavailable/);
+  await expect(app.button(/^Work/)).toBeVisible();
+});
+
+test('refuses the 51st with a reason', async ({ app }) => {
+  await openSaved(
+    app,
+    Array.from({ length: 50 }, (_, i) => bookmark(`Route ${i}`)),
+  );
+  await app.tab('Plan');
+  await app.findRoute('Depok', 'Tebet');
+  await app.tap('Save route');
+  await expect(app.text('You can save 50 routes. Delete one to save another.')).toBeVisible();
+});
+
+test('on a full disk, says so and keeps the route', async ({ app }) => {
+  await openSaved(app, [bookmark('Work')]);
+  await app.set({ diskFull: true });
+  await swipe(app.button(/^Work/), -240);
+  await expect(app.text('Could not save this on your phone')).toBeVisible();
+  await expect(app.button(/^Work/)).toBeInViewport({ ratio: 0.95 });
+});
