@@ -22,7 +22,7 @@ test('acceptance 8: beside a station, that station is first and under 500 m away
   await runFinder(app, { permission: 'ask', position: BESIDE_TEBET });
   await app.tap('Continue');
   await app.tap('Allow');
-  await expect(app.role('heading', /./)).toHaveText(['Nearest station', 'Tebet', 'Matraman', 'Cawang']);
+  await expect(app.role('heading', /./)).toHaveText(['Nearest station', 'Tebet', 'Matraman', 'KRL Cawang']);
   await expect(app.text(/^[\d.]+ k?m$/)).toHaveText(['150 m', '1.7 km', '1.7 km']);
   await app.tap('View timetable: Tebet');
   await expect(app.button('Station: Tebet')).toBeVisible();

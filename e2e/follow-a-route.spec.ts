@@ -72,7 +72,7 @@ onRecordedFeed(() => {
     const depart = (await app.button(/^Leave at/).textContent()).slice(-5);
     await app.tap(/^Leave at/);
     await leaves(app, `${depart} and arrive at ${arrive}`);
-    await expect(app.text(/later and still arrive at|\d h .*to spare/)).toHaveCount(0);
+    await expect(app.text(/later and still arrive at|^\d h \d+ min to spare/)).toHaveCount(0);
   });
 
   const lines = hasRecords

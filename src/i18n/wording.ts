@@ -37,6 +37,12 @@ export function createWording(language: Language, dataset: Dataset) {
       return namesakeOf(station) ? withMode(station) : station.name;
     },
 
+    /** For a station that is served one way only, the name of that direction. */
+    onlyTowards(id: string): string | undefined {
+      const call = dataset.lines.flatMap(line => line.oneWay ?? []).find(({ stationId }) => stationId === id);
+      return call && dataset.station(call.towardsId).name;
+    },
+
     shortLine(id: string): string {
       const { name, nameId = name } = dataset.line(id);
       return language === 'id' ? nameId : name;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -22,6 +22,8 @@ interface Props {
 /** A layer over the whole app, shown for as long as it is mounted, and kept above the keyboard. */
 export function Overlay({ title, onClose, style, children }: Props) {
   const styles = useStyles();
+  // Lifting the finger whose long press opened the overlay is no tap on its scrim.
+  const touched = useRef(false);
   return (
     <Modal
       transparent
@@ -33,7 +35,13 @@ export function Overlay({ title, onClose, style, children }: Props) {
     >
       <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={onClose}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPressIn={() => (touched.current = true)}
+            onPress={() => touched.current && onClose()}
+          />
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

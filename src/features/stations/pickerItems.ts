@@ -37,14 +37,14 @@ export function stationNote(wording: Wording, { station, insteadOf }: Omit<Stati
   const { t, dataset } = wording;
   if (insteadOf) return t('stations.insteadOf', { name: insteadOf });
   const namesake = wording.namesakeOf(station);
-  const oneWay = dataset.lines.flatMap(line => line.oneWay ?? []).find(call => call.stationId === station.id);
+  const onlyTowards = wording.onlyTowards(station.id);
   const linked = dataset.file.walks
     .filter(walk => dataset.stations[walk.from] === station)
     .map(walk => dataset.stations[walk.to]);
   return dotted(
     station.modes.join('/'),
     namesake && !linked.includes(namesake) && t('stations.notThe', { mode: namesake.modes.join('/') }),
-    oneWay && t('stations.oneWay', { station: dataset.station(oneWay.towardsId).name }),
+    onlyTowards && t('stations.oneWay', { station: onlyTowards }),
     linked.length > 0 && t('stations.walkTo', { stations: linked.map(wording.withMode).join(', ') }),
   );
 }

@@ -96,3 +96,9 @@ it('marks every estimated time, and says why', () => {
   expect(text.times).toMatch(/^≈07:\d\d – ≈08:\d\d$/);
   expect(JSON.stringify(text)).not.toMatch(/[^≈]\d\d:\d\d|Train \d/);
 });
+
+it('explains a station that is served one way only', () => {
+  expect(read('krl-pse', 'krl-bks', '17:30', { dataset: estimatedDataset() }).warnings).toContain(
+    'Only trains towards Kampung Bandan stop at Pasar Senen.',
+  );
+});

@@ -32,6 +32,12 @@ function timetableText(voice: Voice, { serviceDay, depart }: Journey): string {
     : voice.t('route.nightOf', { timetable, date: voice.date(serviceDay) });
 }
 
+/** Explains a journey that sets off the wrong way, or overshoots and comes back. */
+function oneWayText(voice: Voice, stationId: string): string | false {
+  const towards = voice.onlyTowards(stationId);
+  return towards !== undefined && voice.t('route.oneWay', { station: voice.station(stationId), towards });
+}
+
 /** `at` is the time that was searched from. */
 export function journeyText(voice: Voice, route: Route, journey: Journey, at: Minute): JourneyText {
   const { t, dataset } = voice;
@@ -56,6 +62,7 @@ export function journeyText(voice: Voice, route: Route, journey: Journey, at: Mi
       dataset.estimated && t('common.estimated'),
       byTrain && serviceDay > serviceDayOf(at) && t('route.nightOver', { time: clockText(at) }),
       byTrain && isHoliday && t('route.holiday', { date: voice.date(serviceDay) }),
+      ...[route.originId, route.destinationId].map(id => oneWayText(voice, id)),
     ].filter(warning => warning !== false),
     parts: itineraryOf(dataset, route, journey).map(part =>
       part.kind === 'ride' ? rideText(voice, part) : footText(voice, part),
