@@ -53,7 +53,7 @@ export function nativeFs(phone) {
       createHash(algorithm)
         .update(await read(path))
         .digest('hex'),
-    readFile: async path => (await read(path)).toString(),
+    readFile: async (path, encoding) => (await read(path)).toString(encoding),
     unlink: path => read(path).then(() => disk.delete(path)),
     downloadFile: options => ({ jobId: ++jobs, promise: transfer(jobs, options) }),
     stopDownload: jobId => stopped.add(jobId),

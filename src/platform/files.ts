@@ -9,6 +9,9 @@ const pathOf = (name: string) => `${folder}/${name}`;
 // Apple asks that what can be downloaded again stays out of backups.
 const makeFolder = () => RNFS.mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
 
+/** Decodes UTF-8 with Hermes's built-ins. The library does it in JavaScript, which would slow each launch. */
+const textOf = (base64: string) => decodeURIComponent(escape(atob(base64)));
+
 export const files: Files = {
   list: () => makeFolder().then(() => RNFS.readdir(folder)),
   async download(url, name, onBytes) {
@@ -29,6 +32,6 @@ export const files: Files = {
   uriOf: async name => `file://${pathOf(name)}`,
   sizeOf: async name => (await RNFS.stat(pathOf(name))).size,
   sha256Of: name => RNFS.hash(pathOf(name), 'sha256'),
-  readText: name => RNFS.readFile(pathOf(name), 'utf8'),
+  readText: name => RNFS.readFile(pathOf(name), 'base64').then(textOf),
   remove: name => RNFS.unlink(pathOf(name)),
 };
