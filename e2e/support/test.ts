@@ -17,7 +17,7 @@ export const test = base.extend({
    * Chromium logs an error for each failed request. A test that provokes one pushes a pattern here for
    * "<file name>: <Chromium's reason>", and then fails unless it happens.
    */
-  expectedFailures: async ({ server: _ }, provide) => provide([]),
+  expectedFailures: async ({}, provide) => provide([]),
 
   /** Every test fails on any other error in the console, and on a request to any host but the stand-in. */
   app: async ({ page, baseURL, server, expectedFailures }, provide) => {
