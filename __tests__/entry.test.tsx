@@ -16,7 +16,7 @@ const tap = async label => user.press((await screen.findAllByRole('button', { na
 async function launch() {
   const Root = provideRoot();
   render(<Root />);
-  await screen.findByRole('tab', { name: 'Plan' });
+  await screen.findByRole(global.PHONE === 'ios' ? 'button' : 'tab', { name: 'Plan' });
 }
 
 async function choose(row, station) {

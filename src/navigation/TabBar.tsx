@@ -4,7 +4,7 @@ import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, Text, Touch } from '../components/ui';
 import { size, space, themedStyles } from '../theme';
 import type { TabParams } from './types';
@@ -15,6 +15,9 @@ const TABS = {
   Map: { glyph: faMap, label: 'map.tab' },
   Saved: { glyph: faBookmark, label: 'saved.title' },
 } as const;
+
+// iOS has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the library's bar, this one grows with the rider's text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -28,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touch
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={index === state.index}
             style={styles.tab}
             onPress={() => navigation.navigate(name)}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { getVersion } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
@@ -8,4 +9,8 @@ export const createDevice = (): Device => ({
   locale: () => getLocales()[0].languageTag,
 });
 
-export const haptics: Haptics = { tick: () => trigger('selection'), tap: () => trigger('impactLight') };
+// Android's two obey the phone's touch-feedback setting. The library's others drive the motor directly.
+export const haptics: Haptics = {
+  tick: () => trigger(Platform.OS === 'android' ? 'clockTick' : 'selection'),
+  tap: () => trigger(Platform.OS === 'android' ? 'contextClick' : 'impactLight'),
+};

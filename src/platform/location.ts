@@ -6,14 +6,14 @@ const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const APPROXIMATE = 'android.permission.ACCESS_COARSE_LOCATION';
 
 const OPTIONS = {
-  enableHighAccuracy: true,
+  accuracy: { android: 'high', ios: 'hundredMeters' },
   timeout: FIX_TIMEOUT_MS,
   // A train covers half a kilometre in this time. The library's default accepts a fix of any age.
   maximumAge: 20_000,
   // Google's dialog would ask the rider to share their location with Google. GPS alone will do.
   showLocationDialog: false,
   forceRequestLocation: true,
-};
+} as const;
 
 /** `failures` names the library's error codes. Any other means that no position was found. */
 const locateWith =

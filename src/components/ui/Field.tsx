@@ -2,6 +2,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, typeScale, useColours } from '../../theme';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends TextInputProps {
   label: string;
@@ -11,6 +12,7 @@ interface Props extends TextInputProps {
 }
 
 export function Field({ label, error, ...input }: Props) {
+  useAnnouncement(error);
   const styles = useStyles();
   return (
     <Stack gap="xs">

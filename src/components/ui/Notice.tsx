@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface Action {
   label: string;
@@ -20,6 +21,7 @@ interface Props {
 
 /** A sentence that the rider should not miss. */
 export function Notice({ text, tone = 'caution', glyph = faCircleInfo, action }: Props) {
+  useAnnouncement(text);
   const styles = useStyles();
   const { ink, ground } = tones[tone];
   return (
@@ -28,7 +30,7 @@ export function Notice({ text, tone = 'caution', glyph = faCircleInfo, action }:
         <View style={styles.icon}>
           <Icon glyph={glyph} ink={ink} />
         </View>
-        <Text type="label" ink={ink} aria-live="polite">
+        <Text type="label" ink={ink}>
           {text}
         </Text>
       </Row>

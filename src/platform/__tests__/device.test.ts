@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { languageOf } from '../../i18n';
 import { createDevice, haptics } from '../device';
@@ -20,10 +21,15 @@ it('reads the app’s version and the phone’s first language', () => {
   expect([device.appVersion, languageOf(device.locale())]).toEqual(['1.2.3', 'id']);
 });
 
-it('uses haptics that both platforms have', () => {
+it.each([
+  ['android', 'clockTick', 'contextClick'],
+  ['ios', 'selection', 'impactLight'],
+])('uses the system’s own haptics on %s', (os, tick, tap) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  trigger.mockClear();
   haptics.tick();
   haptics.tap();
-  expect(trigger.mock.calls).toEqual([['selection'], ['impactLight']]);
+  expect(trigger.mock.calls).toEqual([[tick], [tap]]);
 });
 
 it('reads back what it stored, and null for a key that it has not', async () => {

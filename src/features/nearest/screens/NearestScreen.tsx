@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Page, StackScreen } from '../../../components/common';
+import { Page, showToast, StackScreen } from '../../../components/common';
 import { Dialog } from '../../../components/modals';
 import { Text } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { services } from '../../../services';
+import type { Locator } from '../../../services/location';
 import { setLocatedOrigin } from '../../plan';
 import { useFinder } from '../hooks/useFinder';
 import { Failure, Locating, Results } from './NearestScreen.view';
@@ -16,6 +17,11 @@ export function NearestScreen({ navigation }: ScreenProps<'Nearest'>) {
     setLocatedOrigin(stationId);
     navigation.goBack();
   }
+
+  const openSettings: Locator['openSettings'] = failure =>
+    services()
+      .locator.openSettings(failure)
+      .catch(() => showToast({ text: t(`nearest.${failure}Text`), tone: 'error' }));
 
   function content() {
     if (state === 'starting') return null;
@@ -32,7 +38,7 @@ export function NearestScreen({ navigation }: ScreenProps<'Nearest'>) {
       );
     }
     if (typeof state === 'string') {
-      return <Failure failure={state} onRetry={find} onOpenSettings={services().locator.openSettings} />;
+      return <Failure failure={state} onRetry={find} onOpenSettings={openSettings} />;
     }
     return (
       <Results

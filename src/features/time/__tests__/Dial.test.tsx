@@ -8,7 +8,9 @@ it('lets a screen reader turn it one step either way, round the top too, with a 
   provideServices({ haptics: { tick } });
   renderPart(<Dial label="Minute" value={59} steps={60} markEvery={10} width={150} onChange={onChange} />);
   for (const actionName of ['increment', 'decrement']) {
-    fireEvent(screen.getByLabelText('Minute'), 'accessibilityAction', { nativeEvent: { actionName } });
+    fireEvent(screen.getByRole('adjustable', { name: 'Minute' }), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
   }
   expect([onChange.mock.calls.flat(), tick.mock.calls.length]).toEqual([[0, 58], 2]);
 });

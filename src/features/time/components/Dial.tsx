@@ -44,7 +44,8 @@ export function Dial({ label, onChange, ...face }: Props) {
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role="slider"
+          // VoiceOver cannot turn a control whose `role` is "slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={steps - 1}
