@@ -1,5 +1,8 @@
+const runtime = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Told the runtime's version, Babel imports its helpers where it would copy them into each file.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtime.version }]],
   plugins: ['react-native-worklets/plugin'],
   overrides: [
     {
