@@ -9,11 +9,9 @@ import { Row, Text } from '../ui';
 /** Always with its letters, since several lines share a hue. Text beside it names the line aloud. */
 export const LineChip = memo(({ line }: { line: Line }) => (
   <View aria-hidden style={styles.chip}>
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Rect width="100%" height="100%" rx={size.chip / 2} fill={line.colour} />
-      </Svg>
-    </View>
+    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
+      <Rect width="100%" height="100%" rx={size.chip / 2} fill={line.colour} />
+    </Svg>
     <Text type="tag" style={{ color: inkOn(line.colour) }}>
       {line.code}
     </Text>
@@ -24,8 +22,8 @@ export function StationChips({ station }: { station: Station }) {
   const dataset = useDataset();
   return (
     <Row gap="xs">
-      {station.lineIds.map(id => (
-        <LineChip key={id} line={dataset.line(id)} />
+      {station.lineIds.map((id, i) => (
+        <LineChip key={i} line={dataset.line(id)} />
       ))}
     </Row>
   );

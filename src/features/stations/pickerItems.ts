@@ -2,13 +2,11 @@ import { dotted, type Wording } from '../../i18n/wording';
 import type { Line, Station } from '../../transit/model';
 
 export interface HeadingItem {
-  key: string;
   title: string;
   line?: Line;
 }
 
 export interface StationItem {
-  key: string;
   station: Station;
   insteadOf?: string;
 }
@@ -20,20 +18,18 @@ export function browsingItems(wording: Wording, recentIds: string[]): PickerItem
   const { dataset } = wording;
   function group(heading: HeadingItem, ids: string[]): PickerItem[] {
     const stations = [...new Set(ids)].flatMap(id => dataset.findStation(id) ?? []);
-    return stations.length === 0
-      ? []
-      : [heading, ...stations.map(station => ({ key: heading.key + station.id, station }))];
+    return stations.length === 0 ? [] : [heading, ...stations.map(station => ({ station }))];
   }
   return [
-    ...group({ key: 'recent', title: wording.t('stations.recent') }, recentIds),
+    ...group({ title: wording.t('stations.recent') }, recentIds),
     ...dataset.lines.flatMap(line =>
-      group({ key: line.id, title: wording.line(line.id), line }, line.stationIds.concat(...line.branches)),
+      group({ title: wording.line(line.id), line }, line.stationIds.concat(...line.branches)),
     ),
   ];
 }
 
 /** What could send a rider to the wrong place: the mode, a namesake, a one-way stop, a linked station. */
-export function stationNote(wording: Wording, { station, insteadOf }: Omit<StationItem, 'key'>): string {
+export function stationNote(wording: Wording, { station, insteadOf }: StationItem): string {
   const { t, dataset } = wording;
   if (insteadOf) return t('stations.insteadOf', { name: insteadOf });
   const namesake = wording.namesakeOf(station);

@@ -1,5 +1,5 @@
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Notice, Text } from '../../../components/ui';
 import { journeyText, laterStartText, type Voice } from '../../../i18n/journey';
 import type { Minute } from '../../../transit/clock';
@@ -24,6 +24,8 @@ export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenSta
   const { t } = voice;
   const { journey, at } = trips;
   const text = useMemo(() => journeyText(voice, route, journey, at), [voice, route, journey, at]);
+  // What lies below the first card can wait a frame, so that the screen opens at once.
+  const partsDrawn = useDeferredValue(Infinity, 1);
   const offer = trips.laterStart && laterStartText(voice, journey, trips.laterStart);
 
   return (
@@ -49,13 +51,15 @@ export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenSta
           action={{ label: offer.label, onPress: trips.showLaterStart }}
         />
       )}
-      {text.parts.map((part, i) =>
-        part.kind === 'ride' ? (
-          <RideCard key={i} ride={part} onOpenStation={onOpenStation} />
-        ) : (
-          <FootCard key={i} foot={part} />
-        ),
-      )}
+      {text.parts
+        .slice(0, partsDrawn)
+        .map((part, i) =>
+          part.kind === 'ride' ? (
+            <RideCard key={i} ride={part} onOpenStation={onOpenStation} />
+          ) : (
+            <FootCard key={i} foot={part} />
+          ),
+        )}
       {text.footnote !== undefined && (
         <Text type="caption" ink="quiet" centred>
           {text.footnote}

@@ -5,7 +5,7 @@ import type { Wording } from '../../../i18n/wording';
 import { size, space, themedStyles } from '../../../theme';
 import { stationNote, type HeadingItem, type StationItem } from '../pickerItems';
 
-export function HeadingRow({ title, line }: Omit<HeadingItem, 'key'>) {
+export function HeadingRow({ title, line }: HeadingItem) {
   return (
     <Row style={useStyles().heading}>
       {line && <LineChip line={line} />}
@@ -16,7 +16,7 @@ export function HeadingRow({ title, line }: Omit<HeadingItem, 'key'>) {
   );
 }
 
-interface Props extends Omit<StationItem, 'key'> {
+interface Props extends StationItem {
   wording: Wording;
   onPick(id: string): void;
 }

@@ -1,8 +1,8 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { LineChip } from '../../../components/common';
+import { LineChip, LongList } from '../../../components/common';
 import { Choices, EmptyState, Notice, Stack, Text } from '../../../components/ui';
 import { dotted, type Wording } from '../../../i18n/wording';
 import { space } from '../../../theme';
@@ -29,8 +29,19 @@ export function Board({ form, wording, station, when, now }: Props) {
   const board = useMemo(() => boardFrom(dataset, station.id, at), [dataset, station, at]);
   const rows = useMemo(() => board.filter(row => !lineId || row.lineId === lineId), [board, lineId]);
 
-  const list = useRef<FlashListRef<BoardRow>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [station.id, when]);
+  const askedDay = dayOf(at);
+  const draw = useCallback<ListRenderItem<BoardRow>>(
+    ({ item, index }) => (
+      <DepartureRow
+        wording={wording}
+        row={item}
+        askedDay={askedDay}
+        first={index === 0}
+        last={index === rows.length - 1}
+      />
+    ),
+    [wording, askedDay, rows.length],
+  );
 
   const lines = station.lineIds.map(id => ({
     value: id,
@@ -38,11 +49,10 @@ export function Board({ form, wording, station, when, now }: Props) {
     leading: <LineChip line={dataset.line(id)} />,
   }));
   return (
-    <FlashList
-      ref={list}
+    <LongList
+      subject={`${station.id} ${when}`}
       data={rows}
       contentContainerStyle={styles.list}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Stack gap="s" style={styles.header}>
           {form}
@@ -61,15 +71,7 @@ export function Board({ form, wording, station, when, now }: Props) {
           </Text>
         </Stack>
       }
-      renderItem={({ item, index }) => (
-        <DepartureRow
-          wording={wording}
-          row={item}
-          askedDay={dayOf(at)}
-          first={index === 0}
-          last={index === rows.length - 1}
-        />
-      )}
+      renderItem={draw}
       ListEmptyComponent={
         <EmptyState glyph={faClock} title={t('timetable.noTrainsTitle')} text={t('timetable.noTrainsText')} />
       }
