@@ -33,6 +33,11 @@ export const createStandIns = (): Services => ({
   connectivity,
   background,
   ...clients(),
-  device: { appVersion: version, locale: () => navigator.language },
+  device: {
+    appVersion: version,
+    locale: () => navigator.language,
+    applyTheme: theme =>
+      (document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme),
+  },
   haptics: { tick: () => phoneEffects.push('tick'), tap: () => phoneEffects.push('tap') },
 });

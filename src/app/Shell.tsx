@@ -4,13 +4,18 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { showToast, Toasts } from '../components/common';
 import { i18n } from '../i18n';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { services } from '../services';
 import { useStorageTrouble } from '../store/storedStore';
 import { useSettings } from '../store/useSettings';
 import { ColoursContext, darkColours, lightColours } from '../theme';
 
 export function Shell() {
   const system = useColorScheme();
-  const dark = useSettings(({ theme }) => (theme === 'system' ? system : theme) === 'dark');
+  const choice = useSettings(settings => settings.theme);
+  useEffect(() => {
+    services().device.applyTheme(choice);
+  }, [choice]);
+  const dark = (choice === 'system' ? system : choice) === 'dark';
   const colours = dark ? darkColours : lightColours;
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colours.page } }),
