@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role={TAB_ROLE}
             aria-selected={index === state.index}
             style={styles.tab}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => index !== state.index && navigation.navigate(name)}
           >
             <Icon glyph={glyph} ink={ink} size={20} />
             <Text type="tab" ink={ink}>

@@ -1,26 +1,30 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useRef } from 'react';
 
-const DRAWN_AHEAD = 250;
+/** As many as a phone shows above its keyboard. */
+const FIRST_ROWS = 5;
+const DRAWN_AHEAD_DP = 150;
 const FROM_THE_TOP = { disabled: true };
 
 interface Props<T> extends FlashListProps<T> {
-  /** What is listed. For a new subject the list returns to its top, and draws the rows in view before any others. */
+  /** What is listed. For a new subject the list returns to its top, and draws its first rows before the others. */
   subject: string;
 }
 
-export function LongList<T>({ subject, ...props }: Props<T>) {
+export function LongList<T>({ subject, data, ...props }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null);
   const settled = useDeferredValue<string | null>(subject, null) === subject;
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset())
+    if (list.current?.getAbsoluteLastScrollOffset()) {
       list.current.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [subject]);
 
   return (
     <FlashList
       ref={list}
-      drawDistance={settled ? DRAWN_AHEAD : 0}
+      drawDistance={DRAWN_AHEAD_DP}
+      data={settled ? data : data?.slice(0, FIRST_ROWS)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FROM_THE_TOP}
       {...props}

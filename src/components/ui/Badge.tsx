@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, tones, useColours, type Tone } from '../../theme';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './Layout';
@@ -24,11 +24,9 @@ export function Badge({ label, tone = 'neutral', glyph }: Props) {
 
 export function NumberDot({ number }: { number: number }) {
   return (
-    <View style={[styles.dot, { backgroundColor: useColours().filled }]}>
-      <Text type="tag" ink="onFilled">
-        {number}
-      </Text>
-    </View>
+    <Text type="tag" ink="onFilled" centred style={[styles.dot, { backgroundColor: useColours().filled }]}>
+      {number}
+    </Text>
   );
 }
 
@@ -39,6 +37,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,
-    alignItems: 'center',
+    overflow: 'hidden',
+    flexShrink: 0,
   },
 });

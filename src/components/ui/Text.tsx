@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { typeScale, useColours, type Colours } from '../../theme';
+import { themedStyles, typeScale, type Colours } from '../../theme';
 
 interface Props extends TextProps {
   type?: keyof typeof typeScale;
@@ -10,13 +10,12 @@ interface Props extends TextProps {
 }
 
 export function Text({ type = 'body', ink = 'text', centred, tabular, style, ...props }: Props) {
-  const color = useColours()[ink];
   return (
     <NativeText
       style={[
         styles.wrapping,
         types[type],
-        { color },
+        useInks()[ink],
         centred && styles.centred,
         tabular && styles.tabular,
         style,
@@ -26,6 +25,9 @@ export function Text({ type = 'body', ink = 'text', centred, tabular, style, ...
   );
 }
 
+const useInks = themedStyles(colours =>
+  Object.fromEntries(Object.entries(colours).map(([ink, color]) => [ink, { color }])),
+);
 const types = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   wrapping: { flexShrink: 1 },

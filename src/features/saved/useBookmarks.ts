@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import * as v from 'valibot';
-import { services } from '../../services';
+import { timestamp } from '../../services';
 import { soundItems, storedStore } from '../../store/storedStore';
 import { modesSchema } from '../../store/useSettings';
 import { inModeOrder } from '../../transit/model';
@@ -32,7 +32,6 @@ export const useBookmarks = storedStore<{ bookmarks: Bookmark[] }>({
 
 export class BookmarksFullError extends Error {}
 
-const timestamp = () => new Date(services().now()).toISOString();
 const keyOf = (route: Route) => [route.originId, route.destinationId, inModeOrder(route.modes)].join();
 
 export const bookmarkFor = (bookmarks: Bookmark[], route: Route) =>

@@ -59,7 +59,7 @@ export function Results({ nearby, onUseAsOrigin, onViewTimetable }: ResultsProps
   ];
   return (
     <>
-      {nearby[0].metres > NETWORK_REACH_METRES && <Notice text={t('nearest.outside')} />}
+      {nearby.every(({ metres }) => metres > NETWORK_REACH_METRES) && <Notice text={t('nearest.outside')} />}
       {nearby
         .filter(({ stationId }) => dataset.findStation(stationId))
         .map(({ stationId, metres }, place) => (

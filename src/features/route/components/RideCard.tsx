@@ -2,7 +2,7 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LineChip } from '../../../components/common';
 import { Badge, Card, Icon, Row, Text, Touch } from '../../../components/ui';
 import type { CallText, RideText } from '../../../i18n/journey';
@@ -27,10 +27,8 @@ export function RideCard({ ride: { sections, sentences, length }, onOpenStation 
       onPress={() => onOpenStation(call)}
     >
       <TimelineRow time={call.time} above={above} below={below} marker={sentence ? 'major' : 'minor'}>
-        <Row wrap style={styles.line}>
-          <Text type={sentence ? 'value' : 'body'}>{call.name}</Text>
-          {call.mark !== undefined && <Badge tone="caution" label={call.mark} />}
-        </Row>
+        <Text type={sentence ? 'value' : 'body'}>{call.name}</Text>
+        {call.mark !== undefined && <Badge tone="caution" label={call.mark} />}
       </TimelineRow>
     </Touch>
   );
@@ -42,23 +40,19 @@ export function RideCard({ ride: { sections, sentences, length }, onOpenStation 
       {sections.map(({ line, lineName, sign, direction, calls }, i) => (
         <Fragment key={i}>
           {callRow(calls[0], sections[i - 1]?.line.colour, line.colour, sentences[i])}
-          <View aria-hidden>
-            <TimelineRow time={calls[0].time} above={line.colour}>
-              <Row wrap style={styles.line}>
-                {i > 0 && <Badge tone="good" label={t('route.stay')} />}
-                <Row style={styles.line}>
-                  <LineChip line={line} />
-                  <Text type="label">{lineName}</Text>
-                </Row>
-              </Row>
-              <Text type="label" ink="label">
-                {sign}
-              </Text>
-              <Text type="caption" ink="quiet">
-                {direction}
-              </Text>
-            </TimelineRow>
-          </View>
+          <TimelineRow time={calls[0].time} above={line.colour}>
+            {i > 0 && <Badge tone="good" label={t('route.stay')} />}
+            <Row style={styles.line}>
+              <LineChip line={line} />
+              <Text type="label">{lineName}</Text>
+            </Row>
+            <Text type="label" style={styles.line}>
+              {sign}
+            </Text>
+            <Text type="caption" ink="quiet">
+              {direction}
+            </Text>
+          </TimelineRow>
           {i === 0 && (
             <Touch
               disabled={!folds}
@@ -67,12 +61,10 @@ export function RideCard({ ride: { sections, sentences, length }, onOpenStation 
               onPress={() => setUnfolded(!unfolded)}
             >
               <TimelineRow time={calls[0].time} above={line.colour}>
-                <Row style={styles.line}>
-                  <Text type="label" ink={folds ? 'accent' : 'quiet'}>
-                    {length}
-                  </Text>
-                  {folds && <Icon glyph={unfolded ? faChevronUp : faChevronDown} size={12} />}
-                </Row>
+                <Text type="label" ink={folds ? 'accent' : 'quiet'}>
+                  {length}
+                </Text>
+                {folds && <Icon glyph={unfolded ? faChevronUp : faChevronDown} size={12} />}
               </TimelineRow>
             </Touch>
           )}
@@ -86,5 +78,5 @@ export function RideCard({ ride: { sections, sentences, length }, onOpenStation 
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.xs },
-  line: { maxWidth: '100%', rowGap: 2 },
+  line: { width: '100%' },
 });

@@ -17,12 +17,11 @@ interface Props {
 export function TimelineRow({ time, above, below, marker, children }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View aria-hidden={!marker} style={styles.row}>
       <Text
         type="label"
         tabular
         ink={marker === 'major' ? 'text' : 'quiet'}
-        aria-hidden={!marker}
         style={[styles.time, !marker && styles.unseen]}
       >
         {time}
@@ -46,5 +45,13 @@ const useStyles = themedStyles(colours => ({
   marker: { marginVertical: -1, borderRadius: radius.pill, backgroundColor: colours.card },
   major: { width: 16, height: 16, borderWidth: 4 },
   minor: { width: 10, height: 10, borderWidth: 2 },
-  content: { flex: 1, justifyContent: 'center', alignItems: 'flex-start' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.s,
+    rowGap: 2,
+  },
 }));

@@ -30,16 +30,10 @@ export const DepartureRow = memo(({ wording, row, askedDay, first, last }: Props
       aria-label={dotted(time, mark, wording.line(row.lineId), t('route.to', { sign }), direction)}
       style={[styles.row, first && styles.first, last && styles.last]}
     >
-      <Stack>
-        <Text type="value" tabular>
-          {time}
-        </Text>
-        {mark !== undefined && (
-          <Text type="tag" ink="caution">
-            {mark}
-          </Text>
-        )}
-      </Stack>
+      <Text type="value" tabular>
+        {time}
+        {mark !== undefined && <Text type="tag" ink="caution">{`\n${mark}`}</Text>}
+      </Text>
       <LineChip line={dataset.line(row.lineId)} />
       <Stack style={styles.train}>
         <Text type="value">{sign}</Text>
