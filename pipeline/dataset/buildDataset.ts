@@ -24,6 +24,9 @@ export function buildDataset(network: Network, feed: Omit<Feed, 'date'>, version
   const stationOf = indexer(network.stations, 'data/stations.ts');
   const lineOf = indexer(network.lines, 'data/lines.ts');
   const links = new Map([...network.links, ...feed.links].map(link => [`${link.fromId} ${link.toId}`, link]));
+  const walks = [...links.values()]
+    .filter(link => link.fromId !== link.toId)
+    .map(({ fromId, toId, minutes }) => ({ from: stationOf(fromId), to: stationOf(toId), minutes }));
 
   const file = checkDataset({
     format: FORMAT,
@@ -38,12 +41,10 @@ export function buildDataset(network: Network, feed: Omit<Feed, 'date'>, version
     })),
     unserved: network.unserved,
     lines: network.lines,
-    walks: [...links.values()]
-      .filter(link => link.fromId !== link.toId)
-      .map(({ fromId, toId, minutes }) => ({ from: stationOf(fromId), to: stationOf(toId), minutes })),
+    walks,
     guides: network.guides,
     patterns: groupRuns(feed.trips).map(runs => packPattern(runs, lineOf, stationOf)),
-    hubs: [],
+    hubs: walks.map(walk => walk.from),
     turnbacks: findTurnbacks([...links.values()], edgesOf(feed.trips)).map(stationOf),
   });
 
@@ -51,9 +52,6 @@ export function buildDataset(network: Network, feed: Omit<Feed, 'date'>, version
   schedules.forEach(markOvertaken);
   return {
     ...file,
-    hubs: findHubs(
-      schedules,
-      file.walks.map(walk => walk.from),
-    ),
+    hubs: findHubs(schedules, file.hubs),
   };
 }

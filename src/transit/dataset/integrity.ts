@@ -43,6 +43,8 @@ function faultOfIds(file: DatasetFile): string | undefined {
 
   const indexed = [...file.hubs, ...file.turnbacks, ...file.walks.flatMap(walk => [walk.from, walk.to])];
   if (indexed.some(station => station >= file.stations.length)) return 'a walk or a hub names no station';
+  const hubs = new Set(file.hubs);
+  if (file.walks.some(walk => !hubs.has(walk.from))) return 'a walk starts where no change is tried';
   if (file.walks.some(walk => walk.from === walk.to)) return 'a walk ends where it starts';
 }
 
