@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './dev/chromium';
+import { launchOptions, PHONE } from './dev/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
 const vite = (command: string) =>
@@ -14,10 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    viewport: { width: 360, height: 740 },
-    isMobile: true,
-    hasTouch: true,
-    locale: 'en-GB',
+    ...PHONE,
     timezoneId: 'Asia/Jakarta',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

@@ -5,3 +5,10 @@ export const launchOptions = {
   executablePath: which.sync(process.env.CHROMIUM || 'chromium'),
   args: ['--disable-gpu', '--disable-quic'],
 };
+
+export const PHONE = {
+  viewport: { width: 360, height: 740 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+};

@@ -3,13 +3,15 @@ import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
+const TYPES = { filled: 'value', tinted: 'label', link: 'label' } as const;
+
 interface Props extends TouchProps {
   label: string;
-  look?: 'filled' | 'tinted' | 'link';
-  glyph?: Glyph;
+  look?: keyof typeof TYPES;
+  type?: 'tag';
 }
 
-export function Button({ label, look = 'filled', glyph, disabled, style, ...props }: Props) {
+export function Button({ label, look = 'filled', type, disabled, style, ...props }: Props) {
   const styles = useStyles();
   const activeInk = look === 'filled' ? 'onFilled' : 'accent';
   const ink = disabled ? 'quiet' : activeInk;
@@ -19,8 +21,7 @@ export function Button({ label, look = 'filled', glyph, disabled, style, ...prop
       style={[styles.button, styles[look], disabled && look !== 'link' && styles.disabled, style]}
       {...props}
     >
-      {glyph && <Icon glyph={glyph} ink={ink} size={14} />}
-      <Text type={look === 'filled' ? 'value' : 'label'} ink={ink} centred>
+      <Text type={type ?? TYPES[look]} ink={ink} centred>
         {label}
       </Text>
     </Touch>
@@ -42,7 +43,7 @@ export function IconButton({ label, glyph, ink = 'label', style, ...props }: Ico
 }
 
 const useStyles = themedStyles(colours => ({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.s, maxWidth: '100%' },
+  button: { maxWidth: '100%' },
   filled: {
     minHeight: size.button,
     padding: space.s,
@@ -57,7 +58,7 @@ const useStyles = themedStyles(colours => ({
     borderColor: colours.tintBorder,
     backgroundColor: colours.tint,
   },
-  link: { gap: space.xs },
+  link: { paddingVertical: space.xs },
   disabled: { backgroundColor: colours.border, borderColor: colours.border },
   icon: { width: size.action, height: size.action, alignItems: 'center' },
 }));

@@ -30,7 +30,7 @@ const useInks = themedStyles(colours =>
 );
 const types = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1 },
+  wrapping: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

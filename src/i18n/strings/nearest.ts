@@ -38,6 +38,6 @@ export const id: typeof en = {
   outside: 'Anda berada di luar jaringan: stasiun terdekat berjarak lebih dari 50 km.',
   straightLine: 'Stasiun KRL, menurut jarak garis lurus.',
   decimalMark: ',',
-  useAsOrigin: 'Jadikan stasiun asal',
+  useAsOrigin: 'Jadikan asal',
   viewTimetable: 'Lihat jadwal',
 };

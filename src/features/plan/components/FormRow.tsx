@@ -32,7 +32,7 @@ export function FormRow({ number, label, value, empty, extra, glyph, onPress, ti
         <NumberDot number={number} />
         <View style={[styles.rail, number < ROWS && styles.laid]} />
       </View>
-      <Row fill style={number < ROWS && styles.divided}>
+      <Row fill style={[styles.body, number < ROWS && styles.divided]}>
         <Touch aria-label={`${label}: ${value}`} style={styles.field} onPress={onPress}>
           <Stack fill>
             <Text type="caption" ink="label">
@@ -58,10 +58,11 @@ export function FormRow({ number, label, value, empty, extra, glyph, onPress, ti
 }
 
 const useStyles = themedStyles(colours => ({
-  row: { flexDirection: 'row', gap: space.s + space.xs },
+  row: { flexDirection: 'row', gap: space.s + 2 },
   track: { alignItems: 'center' },
   rail: { flex: 1, width: 2 },
   laid: { backgroundColor: colours.border },
+  body: { gap: 0 },
   divided: { borderBottomWidth: 1, borderColor: colours.border },
   field: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingVertical: space.s },
   value: { rowGap: 2 },

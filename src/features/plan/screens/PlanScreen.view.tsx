@@ -102,4 +102,11 @@ export function PlanView({ origin, destination, when, now, modes, onEdit, ...act
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: 0, paddingVertical: space.s, borderRadius: radius.form } });
+const styles = StyleSheet.create({
+  form: {
+    gap: 0,
+    paddingVertical: space.s,
+    paddingHorizontal: space.s + space.xs,
+    borderRadius: radius.form,
+  },
+});

@@ -41,18 +41,21 @@ export function SummaryCard({ voice, text, trips, now }: Props) {
         <Row spread wrap style={styles.close}>
           <Button
             look="link"
+            type="tag"
             label={`‹ ${t('route.earlier')}`}
             aria-label={t('route.earlier')}
             onPress={trips.showEarlier}
           />
           <Button
             look="link"
+            type="tag"
             label={t(serviceDay === serviceDayOf(now) ? 'route.lastToday' : 'route.lastThatDay')}
             disabled={trips.isLast}
             onPress={trips.showLast}
           />
           <Button
             look="link"
+            type="tag"
             label={`${t('route.later')} ›`}
             aria-label={t('route.later')}
             onPress={trips.showLater}

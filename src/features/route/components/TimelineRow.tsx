@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
 
+/** A time wider than this, in large text, leaves no room beside it for a station's name. */
+const WIDEST_TIME_COLUMN = 64;
+
 interface Props {
-  /** Always laid out, shown or not: its width keeps the track straight at any text size. */
+  /** Always laid out, shown or not: its width keeps the track straight. */
   time: string;
   /** The colours of the track above and below this row's middle. */
   above?: string;
@@ -16,22 +19,30 @@ interface Props {
 
 export function TimelineRow({ time, above, below, marker, children }: Props) {
   const styles = useStyles();
+  const [cramped, setCramped] = useState(false);
+  const clock = (
+    <Text
+      type="label"
+      tabular
+      ink={marker === 'major' ? 'text' : 'quiet'}
+      style={[styles.time, !marker && styles.unseen]}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > WIDEST_TIME_COLUMN && setCramped(true)}
+    >
+      {time}
+    </Text>
+  );
   return (
     <View aria-hidden={!marker} style={styles.row}>
-      <Text
-        type="label"
-        tabular
-        ink={marker === 'major' ? 'text' : 'quiet'}
-        style={[styles.time, !marker && styles.unseen]}
-      >
-        {time}
-      </Text>
+      {!cramped && clock}
       <View style={styles.track}>
         <View style={[styles.rail, { backgroundColor: above }]} />
         {marker && <View style={[styles.marker, styles[marker], { borderColor: below ?? above }]} />}
         {marker && <View style={[styles.rail, { backgroundColor: below }]} />}
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        {cramped && marker && clock}
+        {children}
+      </View>
     </View>
   );
 }

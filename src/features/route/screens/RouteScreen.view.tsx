@@ -30,6 +30,10 @@ export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenSta
 
   return (
     <>
+      {text.warnings.map(warning => (
+        <Notice key={warning} text={warning} />
+      ))}
+      <SummaryCard voice={voice} text={text} trips={trips} now={now} />
       {trips.byTrain && journey.depart < now && (
         <Notice
           tone="error"
@@ -37,10 +41,6 @@ export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenSta
           action={{ label: t('route.fromNow'), onPress: onSearchFromNow }}
         />
       )}
-      {text.warnings.map(warning => (
-        <Notice key={warning} text={warning} />
-      ))}
-      <SummaryCard voice={voice} text={text} trips={trips} now={now} />
       {trips.journeys.length > 1 && <Options voice={voice} trips={trips} />}
       {trips.isLast && <Notice text={t('route.isLast')} />}
       {offer && (

@@ -20,20 +20,24 @@ export function DialFace({ value, steps, markEvery, width }: Props) {
     return { x: centre + radius * Math.sin(angle), y: centre - radius * Math.cos(angle) };
   }
   const knob = pointAt(value);
+  const marks = Array.from({ length: steps / markEvery }, (_, i) => ({
+    step: i * markEvery,
+    ...pointAt(i * markEvery),
+  })).filter(({ x, y }) => Math.hypot(x - knob.x, y - knob.y) > (RING + MARK_SIZE) / 2);
   return (
     <Svg width={width} height={width}>
       <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colours.page} strokeWidth={RING} />
-      {Array.from({ length: steps / markEvery }, (_, i) => (
+      {marks.map(({ step, ...place }) => (
         <Text
-          key={i}
-          {...pointAt(i * markEvery)}
+          key={step}
+          {...place}
           dy={MARK_SIZE / 3}
           textAnchor="middle"
           fontFamily={fonts.medium}
           fontSize={MARK_SIZE}
           fill={colours.label}
         >
-          {i * markEvery}
+          {step}
         </Text>
       ))}
       <Circle cx={knob.x} cy={knob.y} r={RING / 2} fill={colours.filled} />
