@@ -45,6 +45,9 @@ i18n.init({
   lng: 'en',
   resources: { en: stringsIn('en'), id: stringsIn('id') },
   initAsync: false,
+  // Both languages are whole and there is one namespace, which spares each lookup some work.
+  fallbackLng: false,
+  nsSeparator: false,
   interpolation: { escapeValue: false },
 });
 

@@ -9,5 +9,6 @@ export { Icon, IconTile, type Glyph } from './Icon';
 export { Row, Stack } from './Layout';
 export { LinkCard } from './LinkCard';
 export { Notice, type Action } from './Notice';
+export { RadioTile } from './RadioTile';
 export { Text } from './Text';
 export { Touch } from './Touch';

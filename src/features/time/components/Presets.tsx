@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Text, Touch } from '../../../components/ui';
-import { radius, space, themedStyles } from '../../../theme';
+import { RadioTile, Row, Text } from '../../../components/ui';
+import { space, themedStyles } from '../../../theme';
 import { toServiceTime } from '../../../transit/clock';
 import { presetAt, PRESETS, type When } from '../when';
 
@@ -13,20 +13,14 @@ export function Presets({ when, onPick }: { when: When; onPick(minutes: number):
         const chosen = presetAt(when) === name;
         const ink = chosen ? 'accent' : 'label';
         return (
-          <Touch
-            key={name}
-            role="radio"
-            aria-checked={chosen}
-            style={[styles.preset, chosen && styles.chosen]}
-            onPress={() => onPick(minutes)}
-          >
+          <RadioTile key={name} chosen={chosen} style={styles.preset} onPress={() => onPick(minutes)}>
             <Text type="caption" ink={ink}>
               {t(`time.${name}`)}
             </Text>
             <Text type="value" ink={ink} tabular>
               {toServiceTime(minutes)}
             </Text>
-          </Touch>
+          </RadioTile>
         );
       })}
     </Row>
@@ -39,10 +33,7 @@ const useStyles = themedStyles(colours => ({
     minWidth: 60,
     alignItems: 'center',
     padding: space.xs,
-    borderRadius: radius.card,
-    borderWidth: 1,
     borderColor: colours.page,
     backgroundColor: colours.page,
   },
-  chosen: { borderColor: colours.accent, backgroundColor: colours.tint },
 }));
