@@ -24,8 +24,8 @@ export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenSta
   const { t } = voice;
   const { journey, at } = trips;
   const text = useMemo(() => journeyText(voice, route, journey, at), [voice, route, journey, at]);
-  // What lies below the first card can wait a frame, so that the screen opens at once.
-  const partsDrawn = useDeferredValue(Infinity, 1);
+  // The screen opens on its summary, and draws the legs while it slides in.
+  const opened = useDeferredValue(true, false);
   const offer = trips.laterStart && laterStartText(voice, journey, trips.laterStart);
 
   return (
@@ -51,16 +51,15 @@ export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenSta
           action={{ label: offer.label, onPress: trips.showLaterStart }}
         />
       )}
-      {text.parts
-        .slice(0, partsDrawn)
-        .map((part, i) =>
+      {opened &&
+        text.parts.map((part, i) =>
           part.kind === 'ride' ? (
             <RideCard key={i} ride={part} onOpenStation={onOpenStation} />
           ) : (
             <FootCard key={i} foot={part} />
           ),
         )}
-      {text.footnote !== undefined && (
+      {opened && text.footnote !== undefined && (
         <Text type="caption" ink="quiet" centred>
           {text.footnote}
         </Text>
