@@ -3,6 +3,8 @@ import type { Dataset } from './dataset/open';
 import { earliestArrival, plan, planOn, type Journey, type Route } from './planner';
 
 const WAIT_WORTH_SAVING = 10;
+/** An estimated train may make a last connection that the real one misses, so the last trip starts this much sooner. */
+const ESTIMATE_MARGIN = 30;
 
 /** A journey, and the time to search from on its service day to be offered it. */
 export interface Found {
@@ -59,8 +61,12 @@ export function earlierTrip(dataset: Dataset, route: Route, than: Journey): Foun
   return on(than.serviceDay) ?? on(than.serviceDay - 1);
 }
 
-export const lastTrip = (dataset: Dataset, route: Route, serviceDay: Day): Found | undefined =>
-  latest(dataset, route, { serviceDay }, () => true);
+export function lastTrip(dataset: Dataset, route: Route, serviceDay: Day): Found | undefined {
+  const last = latest(dataset, route, { serviceDay }, () => true);
+  if (!last || !dataset.estimated || last.journey.legs.length < 2) return last;
+  const until = last.at - ESTIMATE_MARGIN;
+  return latest(dataset, route, { serviceDay, until }, journey => journey.depart <= until) ?? last;
+}
 
 /** The latest start, if it is much later, that arrives at the same time. */
 export const laterStart = (
