@@ -63,17 +63,22 @@ export interface TrainGroup {
   count: number;
 }
 
+export interface Boarding {
+  from: Label;
+  node: Node;
+  train: number;
+  time: number;
+}
+
 /** One way of being ready to board at a station, or of having arrived. */
 export interface Label {
   stop: Stop;
   time: number;
   /** Lower ranks first: see `rank.ts`. */
   rank: number;
-  /** Where the last ride began. Missing before the first. */
-  previous: Label | undefined;
-  boarded: Node | undefined;
+  /** The last ride. Missing before the first. */
+  boarding: Boarding | undefined;
   alighted: Node | undefined;
-  train: number;
   /** Riding straight back to this station cannot help. */
   cameFrom: Stop | undefined;
   /** The next label at the same station. */

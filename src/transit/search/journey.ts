@@ -37,13 +37,14 @@ export function buildJourney(
 ): Journey {
   const midnight = midnightOf(serviceDay);
   const legs: Leg[] = [];
-  for (let label = arrival; label.previous && label.boarded && label.alighted; label = label.previous) {
-    const { previous, boarded, alighted, train } = label;
+  for (let label = arrival; label.boarding && label.alighted; label = label.boarding.from) {
+    const { alighted } = label;
+    const { from, node: boarded, train, time } = label.boarding;
     legs[legs.length] = {
       fromId: boarded.stop.id,
       toId: alighted.stop.id,
-      ready: midnight + previous.time,
-      depart: midnight + timeAt(schedule, train, boarded.departureSlot),
+      ready: midnight + from.time,
+      depart: midnight + time,
       arrive: midnight + timeAt(schedule, train, alighted.arrivalSlot),
       stops: boarded.stopsLeft - alighted.stopsLeft,
       train,
