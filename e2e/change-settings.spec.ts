@@ -23,7 +23,7 @@ test('theme and language apply at once, and a restart shows no frame of the old 
     window.titles = new Set();
     new MutationObserver(() => {
       const title = document.querySelectorAll('h1')[1];
-      if (title) window.titles.add(`${title.textContent} ${title.style.color}`);
+      if (title) window.titles.add(`${title.textContent} ${getComputedStyle(title).color}`);
     }).observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
   });
   await app.restart();

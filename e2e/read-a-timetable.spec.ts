@@ -26,8 +26,8 @@ test('acceptance 6: offline, a station at 08:00 lists departures from 08:00 in t
   await app.tap(/^Departures from/);
   await app.tap('Hour forward by one');
   await app.tap('Depart today at 08:00');
+  await expect.poll(async () => (await rows(app)).length).toBeGreaterThan(5);
   const times = (await rows(app)).map(row => /\d\d:\d\d/.exec(row)[0]);
-  expect(times.length).toBeGreaterThan(5);
   expect(times[0]).toMatch(/^08:0/);
   expect(times).toEqual(times.toSorted());
 });

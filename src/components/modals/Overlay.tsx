@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -22,8 +22,6 @@ interface Props {
 /** A layer over the whole app, shown for as long as it is mounted, and kept above the keyboard. */
 export function Overlay({ title, onClose, style, children }: Props) {
   const styles = useStyles();
-  // Lifting the finger whose long press opened the overlay is no tap on its scrim.
-  const touched = useRef(false);
   return (
     <Modal
       transparent
@@ -35,13 +33,7 @@ export function Overlay({ title, onClose, style, children }: Props) {
     >
       <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={onClose}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPressIn={() => (touched.current = true)}
-            onPress={() => touched.current && onClose()}
-          />
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -15,14 +15,15 @@ interface Props {
 
 export function BookmarkRow({ bookmark, available, onOpen, onRename, onDelete }: Props) {
   const { t, dataset, station } = useWording();
-  const swiped = useRef(false);
+  /** The present touch has become a swipe or a long press, so its end is no tap. */
+  const spent = useRef(false);
   const ends = [bookmark.originId, bookmark.destinationId]
     .map((id, i) => (dataset.findStation(id) ? station(id) : bookmark.names[i]))
     .join(' → ');
   const actions = { rename: onRename, delete: onDelete };
 
   return (
-    <SwipeAway onSwiped={onDelete} onStart={() => (swiped.current = true)}>
+    <SwipeAway onSwiped={onDelete} onStart={() => (spent.current = true)}>
       <LinkCard
         glyph={faBookmark}
         title={bookmark.label}
@@ -31,9 +32,13 @@ export function BookmarkRow({ bookmark, available, onOpen, onRename, onDelete }:
           label: t(`saved.${name}`),
         }))}
         onAccessibilityAction={event => actions[event.nativeEvent.actionName as keyof typeof actions]()}
-        onPressIn={() => (swiped.current = false)}
-        onPress={() => swiped.current || onOpen()}
-        onLongPress={() => swiped.current || onRename()}
+        onPressIn={() => (spent.current = false)}
+        onPress={() => spent.current || onOpen()}
+        onLongPress={() => {
+          if (!spent.current) onRename();
+          spent.current = true;
+        }}
+        onTouchEnd={event => spent.current && event.cancelable && event.preventDefault()}
       >
         {ends !== bookmark.label && <Text ink="label">{ends}</Text>}
         <Row wrap gap="xs">
