@@ -1,6 +1,6 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -44,16 +44,15 @@ const config: ToastConfig = { card: ({ props, isVisible }) => isVisible && <Toas
 export function Toasts() {
   const motion = { type: 'timing', duration: useReducedMotion() ? 0 : MOTION_MS } as const;
   return (
-    <Toast
-      config={config}
-      animationConfig={motion}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + size.bar + space.m}
-    />
+    <View style={[useStyles().stage, { bottom: useSafeAreaInsets().bottom + size.bar }]}>
+      <Toast config={config} animationConfig={motion} position="bottom" bottomOffset={space.m} />
+    </View>
   );
 }
 
 const useStyles = themedStyles(() => ({
+  // Ends at the tab bar, so that a toast on its way in takes no tap meant for a tab.
+  stage: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     ...floating,
     flexDirection: 'row',

@@ -52,7 +52,7 @@ export function rideText(voice: Voice, { leg, sections }: Ride): RideText {
   return {
     kind: 'ride',
     sections: texts,
-    length: dotted(stops, voice.duration(leg.arrive - leg.depart)),
+    length: dotted(stops, voice.roughly + voice.duration(leg.arrive - leg.depart)),
     sentences: [
       ...boardings,
       t('route.alightSpoken', {
