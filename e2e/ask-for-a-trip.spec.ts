@@ -44,6 +44,7 @@ test('turns the dials by dragging, with haptic ticks, and steps to the exact min
     const angle = t => 2 * Math.PI * turns * t;
     await gesture(page, t => [{ x: x + 60 * Math.sin(angle(t)), y: y - 60 * Math.cos(angle(t)) }]);
   }
+  await expect(app.button('Depart today at 18:22')).toBeVisible();
   await app.tap('Minute forward by one');
   await app.tap('Depart today at 18:23');
   await expect(app.button('Depart: Today, 18:23 WIB')).toBeVisible();
@@ -67,6 +68,7 @@ test('offers today and the next six days, and Back closes the sheet without a ch
   ]);
   await app.role('radio', 'Tomorrow').tap();
   // In a browser, Escape makes the request to close that Android's back button makes.
+  // The sheet takes its role, and listens for that, once it has faded in.
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
   await app.tap('Depart: Now, 06:30 WIB');

@@ -105,7 +105,10 @@ test('a pinch zooms around the fingers, from 1× to 6×', async ({ app, page }) 
   const { box, whole, expectZoom } = await openMap(app);
   const [x, y] = [whole.x + whole.width / 3, whole.y + whole.height / 2];
   const pinch = (from, to) =>
-    gesture(page, t => [-1, 1].map(side => ({ x, y: y + side * (from + t * (to - from)) })), { steps: 24 });
+    gesture(page, t => [-1, 1].map(side => ({ x, y: y + side * (from + t * (to - from)) })), {
+      steps: 24,
+      holdMs: 0,
+    });
 
   await pinch(40, 140);
   const zoomed = await box();

@@ -5,7 +5,7 @@ export async function centreOf(locator) {
 }
 
 /** Real touches. `fingersAt` gives the fingers' places as the gesture goes from 0 to 1. */
-export async function gesture(page, fingersAt, { steps = 12, holdMs = 0 } = {}) {
+export async function gesture(page, fingersAt, { steps = 12, holdMs = 150 } = {}) {
   const devtools = await page.context().newCDPSession(page);
   const send = (type, fingers) =>
     devtools.send('Input.dispatchTouchEvent', {
@@ -14,6 +14,7 @@ export async function gesture(page, fingersAt, { steps = 12, holdMs = 0 } = {}) 
     });
   await send('touchStart', fingersAt(0));
   for (let step = 1; step <= steps; step++) await send('touchMove', fingersAt(step / steps));
+  // A finger lifted in motion is a fling, and Chromium spends the next tap on stopping it.
   await page.waitForTimeout(holdMs);
   await send('touchEnd', []);
   await devtools.detach();
