@@ -131,8 +131,7 @@ test('the buttons and a double tap zoom, and a pan stops at the map’s edge', a
   await app.tap('Zoom in');
   await expectZoom(2);
 
-  // The finger rests before it lifts, or Chromium would spend the next tap on stopping a fling.
-  await gesture(page, t => [{ x: 20 + 320 * t, y }], { holdMs: 200 });
+  await gesture(page, t => [{ x: 20 + 320 * t, y }]);
   await expect.poll(async () => (await box()).x).toBeCloseTo(0, 0);
   await app.tap('Zoom out');
   await expectZoom(1);

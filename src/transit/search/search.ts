@@ -22,6 +22,7 @@ const stayingAboardWins = (schedule: Schedule, { boarding, time }: Label, node: 
  * Returns the arrivals that no other beats on both rank and time.
  */
 export function search(schedule: Schedule, from: Stop, to: Stop, start: number, modeBits: number): Label[] {
+  const { ends, timings, minutesLeft, overtaken } = schedule;
   const queue: Label[] = [];
   const gate = setBranchesBetween(from, to, true);
   const lastStretch = to.stretch || -1;
@@ -45,6 +46,8 @@ export function search(schedule: Schedule, from: Stop, to: Stop, start: number, 
 
   /** Gets off at each hub on the way, and at the destination, until `limit`. */
   function ride(boarding: Boarding, limit: number) {
+    const end = ends[boarding.train];
+    const timing = timings[boarding.train];
     for (let node = boarding.node; node.next;) {
       const cameFrom = node.beforeHub.turnback ? undefined : node.beforeHub;
       const ahead = node.next.stop.stretch === lastStretch ? node.next : node.nextHub;
@@ -52,7 +55,7 @@ export function search(schedule: Schedule, from: Stop, to: Stop, start: number, 
       node = ahead;
       const { stop } = node;
       if (stop !== to && !(stop.hub && (stop === gate || stop.branch?.open))) continue;
-      const time = timeAt(schedule, boarding.train, node.arrivalSlot);
+      const time = end - minutesLeft[timing + node.arrivalSlot];
       if (time >= limit) return;
       const rank = boarding.from.rank + PART + (boarding.node.stopsLeft - node.stopsLeft) * STOP + LEG;
       if (stop === to) return reach(to, time, rank, boarding, node);
@@ -85,7 +88,7 @@ export function search(schedule: Schedule, from: Stop, to: Stop, start: number, 
         const time = departures[i] >> TRAIN_BITS;
         const train = departures[i] & TRAIN_MASK;
         if (time < limit) ride({ from: label, node, train, time }, limit);
-        if (!schedule.overtaken[train]) break;
+        if (!overtaken[train]) break;
       }
     }
   }
