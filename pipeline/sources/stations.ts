@@ -1,12 +1,11 @@
 import { stationCodes } from '../../data/operators';
-import type { Line, Mode } from '../../src/transit/model';
+import { stationsOn, type Line, type Mode } from '../../src/transit/model';
 import { network } from '../network';
 import { NetworkChange } from './source';
 
 const FILES = 'data/stations.ts, data/lines.ts and data/mapLayout.ts';
 
 export const linesOf = (mode: Mode): Line[] => network.lines.filter(line => line.mode === mode);
-export const stationsOn = (line: Line): string[] => [...new Set([line.stationIds, ...line.branches].flat())];
 export const codesOf = (stationId: string): string[] =>
   stationCodes[stationId] ?? [stationId.replace(/^.*-/, '').toUpperCase()];
 

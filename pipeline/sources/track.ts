@@ -1,6 +1,5 @@
-import type { Line } from '../../src/transit/model';
+import { stationsOn, type Line } from '../../src/transit/model';
 import { network } from '../network';
-import { stationsOn } from './stations';
 
 function stopsFrom(line: Line, origin: string): Map<string, number> {
   const stops = new Map([[origin, 0]]);

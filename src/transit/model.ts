@@ -16,6 +16,9 @@ export type Bilingual = v.InferOutput<typeof bilingualSchema>;
 export type Line = v.InferOutput<typeof lineSchema>;
 export type Guide = v.InferOutput<typeof guideSchema>;
 
+/** Each of a line's stations once: the main run, then the branches. */
+export const stationsOn = (line: Line): string[] => [...new Set(line.stationIds.concat(...line.branches))];
+
 export interface Position {
   lat: number;
   lon: number;

@@ -1,10 +1,10 @@
 import { closedCalls } from '../../../data/krl';
-import type { DayType } from '../../../src/transit/model';
+import { stationsOn, type DayType } from '../../../src/transit/model';
 import type { Call, FeedTrip } from '../../feed';
 import { callAt, readSeconds, secondsOf } from '../../gtfs/times';
 import { network } from '../../network';
 import { NetworkChange } from '../source';
-import { linesOf, newStation, stationsOf, stationsOn } from '../stations';
+import { linesOf, newStation, stationsOf } from '../stations';
 import { stopsBetween } from '../track';
 import { joinThroughTrains } from './through';
 

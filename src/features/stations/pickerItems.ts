@@ -1,5 +1,5 @@
 import { dotted, type Wording } from '../../i18n/wording';
-import type { Line, Station } from '../../transit/model';
+import { stationsOn, type Line, type Station } from '../../transit/model';
 
 export interface HeadingItem {
   title: string;
@@ -22,9 +22,7 @@ export function browsingItems(wording: Wording, recentIds: string[]): PickerItem
   }
   return [
     ...group({ title: wording.t('stations.recent') }, recentIds),
-    ...dataset.lines.flatMap(line =>
-      group({ title: wording.line(line.id), line }, line.stationIds.concat(...line.branches)),
-    ),
+    ...dataset.lines.flatMap(line => group({ title: wording.line(line.id), line }, stationsOn(line))),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MINUTES, SERVICE_DAY_START } from '../clock';
-import { DAY_TYPES, type DayType } from '../model';
+import { DAY_TYPES, stationsOn, type DayType } from '../model';
 import type { DatasetFile, Pattern } from './format';
 
 /** About 70 times today's weekday. It bounds the planner's memory. */
@@ -116,7 +116,7 @@ function faultOfService(file: DatasetFile, dayType: DayType): string | undefined
 
 /** What a schema cannot see: the first reason that this file is unsafe to plan on, if any. */
 export function faultOf(file: DatasetFile): string | undefined {
-  const stationsOfLine = file.lines.map(line => new Set([line.stationIds, ...line.branches].flat()));
+  const stationsOfLine = file.lines.map(line => new Set(stationsOn(line)));
   return (
     faultOfIds(file) ??
     file.patterns.map(pattern => faultOfPattern(file, pattern, stationsOfLine)).find(Boolean) ??

@@ -1,5 +1,5 @@
 import { dayOfDate, dayTypeOf, type Day } from '../clock';
-import type { DayType, Line, Station } from '../model';
+import { stationsOn, type DayType, type Line, type Station } from '../model';
 import { buildSchedule, type Schedule } from '../search/schedule';
 import type { DatasetFile } from './format';
 
@@ -39,9 +39,9 @@ export function openDataset(file: DatasetFile): Dataset {
   };
   const station = (id: string) => known(findStation(id), id);
   file.lines.forEach(line =>
-    line.stationIds.concat(...line.branches).forEach(id => {
+    stationsOn(line).forEach(id => {
       const { lineIds, modes } = station(id);
-      if (!lineIds.includes(line.id)) lineIds.push(line.id);
+      lineIds.push(line.id);
       if (!modes.includes(line.mode)) modes.push(line.mode);
     }),
   );
