@@ -1,10 +1,10 @@
 import {
+  dateOf,
   DAY_MINUTES,
   fromServiceTime,
   minuteAt,
   SERVICE_DAY_START,
   toServiceTime,
-  toStamp,
   twoDigits,
 } from '../../src/transit/clock';
 import type { Call } from '../feed';
@@ -33,6 +33,6 @@ export const callAt = (stationId: string, seconds: number, exact = true): Call =
 export const secondsOf = ({ time, seconds = 0 }: Call): number => fromServiceTime(time) * 60 + seconds;
 
 /** Jakarta's date at that moment, as "YYYY-MM-DD". */
-export const dateAt = (epochMs: number): string => toStamp(minuteAt(epochMs)).slice(0, 10);
+export const dateAt = (epochMs: number): string => dateOf(minuteAt(epochMs));
 
 export const writeTime = ({ time, seconds = 0 }: Call): string => `${time}:${twoDigits(seconds)}`;

@@ -1,5 +1,5 @@
 import type { Wording } from '../../src/i18n/wording';
-import { dayOf, fromStamp, midnightOf, toStamp, type Minute } from '../../src/transit/clock';
+import { dateOf, fromStamp, type Minute } from '../../src/transit/clock';
 import { MODES, type Mode } from '../../src/transit/model';
 import { createStationSearch } from '../../src/transit/stationSearch';
 
@@ -22,8 +22,7 @@ export function readStation(wording: Wording, text: string): string {
 
 /** Jakarta time: a date and a time, or a time alone for today. */
 export function readTime(text: string, now: Minute): Minute {
-  const today = toStamp(midnightOf(dayOf(now))).slice(0, 10);
-  const [, date = today, hour = '', minute] =
+  const [, date = dateOf(now), hour = '', minute] =
     /^(?:(\d{4}-\d\d-\d\d)[T ])?(\d\d?)[:.](\d\d)(?::[0-5]\d)?$/i.exec(text.trim()) ?? [];
   const at = fromStamp(`${date}T${hour.padStart(2, '0')}:${minute}`);
   if (at === undefined) {

@@ -52,3 +52,6 @@ export function fromStamp(stamp: string): Minute | undefined {
 
 /** Reads a valid "YYYY-MM-DD". */
 export const dayOfDate = (date: string): Day => dayOf(Date.parse(date) / MINUTE_MS);
+
+/** As "YYYY-MM-DD". */
+export const dateOf = (minute: Minute): string => toStamp(minute).slice(0, 10);
