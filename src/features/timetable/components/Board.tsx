@@ -9,7 +9,7 @@ import { space } from '../../../theme';
 import { boardFrom, type BoardRow } from '../../../transit/board';
 import { dayOf, type Minute } from '../../../transit/clock';
 import type { Station } from '../../../transit/model';
-import { whenText, type When } from '../../time';
+import type { When } from '../../time';
 import { DepartureRow } from './DepartureRow';
 
 interface Props {
@@ -18,12 +18,13 @@ interface Props {
   wording: Wording;
   station: Station;
   when: When;
-  now: Minute;
+  /** `when` as a minute, and in words. */
+  at: Minute;
+  time: string;
 }
 
-export function Board({ form, wording, station, when, now }: Props) {
+export function Board({ form, wording, station, when, at, time }: Props) {
   const { t, dataset } = wording;
-  const at = when === 'now' ? now : when;
   const [filter, setFilter] = useState<{ stationId: string; lineId?: string }>();
   const lineId = filter?.stationId === station.id ? filter.lineId : undefined;
   const board = useMemo(() => boardFrom(dataset, station.id, at), [dataset, station, at]);
@@ -67,7 +68,7 @@ export function Board({ form, wording, station, when, now }: Props) {
           )}
           {dataset.estimated && <Notice text={t('common.estimated')} />}
           <Text type="caption" ink="quiet">
-            {dotted(whenText(wording, when, now), t('timetable.notLive'))}
+            {dotted(time, t('timetable.notLive'))}
           </Text>
         </Stack>
       }

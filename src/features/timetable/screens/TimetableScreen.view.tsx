@@ -21,7 +21,7 @@ export function TimetableView({ station, when, now, onEdit }: Props) {
   const { t } = wording;
   const at = when === 'now' ? now : when;
   const name = station ? wording.station(station.id) : t('stations.choose');
-  const from = t('timetable.from', { time: whenText(wording, when, now) });
+  const time = whenText(wording, when, now);
 
   const form = (
     <Card style={styles.form}>
@@ -43,7 +43,7 @@ export function TimetableView({ station, when, now, onEdit }: Props) {
         </Touch>
         <Chip
           label={clockText(at)}
-          aria-label={from}
+          aria-label={t('timetable.from', { time })}
           leading={<Icon glyph={faClock} size={14} />}
           onPress={() => onEdit('when')}
         />
@@ -51,7 +51,9 @@ export function TimetableView({ station, when, now, onEdit }: Props) {
     </Card>
   );
 
-  if (station) return <Board form={form} wording={wording} station={station} when={when} now={now} />;
+  if (station) {
+    return <Board form={form} wording={wording} station={station} when={when} at={at} time={time} />;
+  }
   return (
     <Page>
       {form}
