@@ -1,20 +1,17 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { AccessibilityInfo } from 'react-native';
 import { useWording } from '../../../components/common';
 import { Badge, Button, Card, Notice, Row, Stack, Text } from '../../../components/ui';
 import { services } from '../../../services';
 import { useSettings } from '../../../store/useSettings';
 import { clockText, dayOf, minuteAt } from '../../../transit/clock';
 import { shortVersion } from '../../../transit/dataset/version';
-import { checkForUpdates, outcomeText, succeeded, useCheck, type Outcome } from '../check';
+import { checkForUpdates, outcomeText, succeeded, useCheck } from '../check';
 import { useDatasetMeta } from '../install';
 import { SwitchRow } from './SwitchRow';
 
 const GOOD = { tone: 'good', glyph: faCircleCheck } as const;
 const BAD = { tone: 'error', glyph: faCircleExclamation } as const;
-
-const announce = (outcome: Outcome) => AccessibilityInfo.announceForAccessibility(outcomeText(outcome));
 
 export function DataCard() {
   const { t, dataset, date } = useWording();
@@ -47,7 +44,7 @@ export function DataCard() {
             look="tinted"
             label={t(status === 'checking' ? 'updates.checking' : 'updates.check')}
             disabled={status === 'checking'}
-            onPress={() => checkForUpdates(datasetHost).then(announce)}
+            onPress={() => checkForUpdates(datasetHost)}
           />
           <SwitchRow
             label={t('updates.auto')}
