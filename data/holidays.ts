@@ -19,3 +19,18 @@ export const holidays = [
   '2027-12-25',
   '2027-12-26',
 ];
+
+/** The holidays that fall on the same date every year, as "MM-DD". */
+export const fixedHolidays = ['01-01', '05-01', '06-01', '08-17', '12-25'];
+
+/** Cuti bersama, set by the same decree. MRT and LRT are expected to run their weekend timetables. */
+export const collectiveLeave = [
+  '2027-02-05',
+  '2027-03-09',
+  '2027-03-12',
+  '2027-03-15',
+  '2027-03-25',
+  '2027-05-18',
+  '2027-05-19',
+  '2027-12-24',
+];

@@ -128,9 +128,3 @@ export const stationRows: Row[] = [
   ['lrt-crc', 'Ciracas', -6.32377, 106.88664],
   ['lrt-har', 'Harjamukti', -6.37389, 106.89567],
 ];
-
-/** Stations that riders ask for but none of our trains stops at, and where to go instead. */
-export const unserved = [
-  { name: 'Karet', useIds: ['krl-sudb'] },
-  { name: 'Gambir', useIds: ['krl-gdd', 'krl-jua'] },
-];

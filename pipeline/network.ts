@@ -1,14 +1,18 @@
 import { credit } from '../data/credit';
 import { guides } from '../data/guides';
-import { holidays } from '../data/holidays';
+import { collectiveLeave, fixedHolidays, holidays } from '../data/holidays';
 import { changeMinutes, USUAL_CHANGE_MINUTES, walks } from '../data/interchanges';
 import { lines } from '../data/lines';
-import { stationRows, unserved } from '../data/stations';
+import { places } from '../data/places';
+import { stationRows } from '../data/stations';
 import type { DatasetFile } from '../src/transit/dataset/format';
 import type { Link, Station } from '../src/transit/model';
 
 /** All that a dataset holds besides its trains. */
-export interface Network extends Pick<DatasetFile, 'credit' | 'holidays' | 'unserved' | 'lines' | 'guides'> {
+export interface Network extends Pick<
+  DatasetFile,
+  'credit' | 'holidays' | 'fixedHolidays' | 'collectiveLeave' | 'places' | 'lines' | 'guides'
+> {
   stations: Omit<Station, 'modes' | 'lineIds'>[];
   /** Each station's change time, and each walk in both directions. */
   links: Link[];
@@ -17,7 +21,9 @@ export interface Network extends Pick<DatasetFile, 'credit' | 'holidays' | 'unse
 export const network: Network = {
   credit,
   holidays,
-  unserved,
+  fixedHolidays,
+  collectiveLeave,
+  places,
   lines,
   guides,
   stations: stationRows.map(([id, name, lat, lon, ...aliases]) => ({ id, name, lat, lon, aliases })),

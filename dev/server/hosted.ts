@@ -29,6 +29,7 @@ export function releasedFile(name: string, behaviour: Behaviour): Buffer | undef
   map ??= drawMap();
   const manifest: Manifest = {
     ...describeFile(version, dataset),
+    format,
     publishedAt: new Date().toISOString(),
     map: describeFile(versionOfRelease(behaviour.mapRelease), map),
   };

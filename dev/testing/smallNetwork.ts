@@ -12,7 +12,7 @@ export const route = (originId, destinationId, modes = MODES) => ({ originId, de
  * A network and its feed from trains such as "red: a 07:00, b 07:05". " > " joins the trips of a through
  * train. A line named "mrt" has that mode. Trains run daily, or on the day type that they start with.
  */
-export function smallWorld(trains, { walks = [], changes = {}, holidays = [] } = {}) {
+export function smallWorld(trains, { walks = [], changes = {}, holidays = [], collectiveLeave = [] } = {}) {
   const trips = trains.flatMap((train, number) =>
     DAY_TYPES.filter(dayType => !/^week/.test(train) || train.startsWith(dayType)).flatMap(dayType =>
       train
@@ -37,9 +37,11 @@ export function smallWorld(trains, { walks = [], changes = {}, holidays = [] } =
     [...new Set(some.flatMap(trip => trip.stops.map(stop => stop.stationId)))].sort();
   const network = {
     credit: [],
-    unserved: [],
+    places: [],
     guides: [],
     holidays,
+    fixedHolidays: [],
+    collectiveLeave,
     stations: stationsOf(trips).map(id => ({ id, name: id.toUpperCase(), lat: 0, lon: 0, aliases: [] })),
     lines: [...new Set(trips.map(trip => trip.lineId))].sort().map(id => ({
       id,

@@ -6,9 +6,10 @@ import { minuteAt } from '../../src/transit/clock';
 import { openDataset } from '../../src/transit/dataset/open';
 import { MODES } from '../../src/transit/model';
 import { buildLocalDataset } from '../dataset/localDataset';
-import { readModes, readStation, readTime } from '../plan/arguments';
+import { readModes, readTime } from '../plan/arguments';
 import { answerLine } from '../plan/batch';
 import { directions } from '../plan/directions';
+import { readStation } from '../plan/readStation';
 import { run } from './run';
 
 const USAGE =
@@ -37,11 +38,12 @@ run(async () => {
   const modes = readModes(values.modes.split(/[,;\s]+/).filter(Boolean));
 
   const { file, source } = buildLocalDataset(values.gtfs);
-  const wording = createWording(language, openDataset(file));
+  const dataset = openDataset(file);
+  const wording = createWording(language, dataset);
   if (!values.batch) {
-    const [originId, destinationId] = positionals.map(text => readStation(wording, text));
+    const [originId, destinationId] = positionals.map(text => readStation(dataset, wording, text));
     if (originId === destinationId) throw new Error(wording.t('plan.sameStation'));
-    return console.log(directions(wording, { originId, destinationId, modes }, at));
+    return console.log(directions(dataset, wording, { originId, destinationId, modes }, at));
   }
 
   console.error(source);
@@ -49,7 +51,7 @@ run(async () => {
   for await (const line of createInterface({ input: process.stdin })) {
     number++;
     try {
-      if (line.trim()) console.log(answerLine(wording, line.trim(), now));
+      if (line.trim()) console.log(answerLine(dataset, wording, line.trim(), now));
     } catch (error) {
       // A bad line still gets an answer, so that the lines after it stay in step.
       const { message } = error as Error;

@@ -20,7 +20,11 @@ function indexer(items: { id: string }[], where: string) {
 }
 
 /** The same input gives the same file. Where the feed gives minutes on foot, they replace the network's. */
-export function buildDataset(network: Network, feed: Omit<Feed, 'date'>, version: string): DatasetFile {
+export function buildDataset(
+  network: Network,
+  feed: Pick<Feed, 'trips' | 'holidays' | 'links'>,
+  version: string,
+): DatasetFile {
   const stationOf = indexer(network.stations, 'data/stations.ts');
   const lineOf = indexer(network.lines, 'data/lines.ts');
   const links = new Map([...network.links, ...feed.links].map(link => [`${link.fromId} ${link.toId}`, link]));
@@ -34,12 +38,14 @@ export function buildDataset(network: Network, feed: Omit<Feed, 'date'>, version
     estimated: version === ESTIMATED_VERSION,
     credit: network.credit,
     holidays: [...new Set([...network.holidays, ...feed.holidays])].sort(),
+    fixedHolidays: network.fixedHolidays,
+    collectiveLeave: network.collectiveLeave,
     stations: network.stations.map(({ aliases, ...station }) => ({
       ...station,
       change: links.get(`${station.id} ${station.id}`)?.minutes,
       ...(aliases.length > 0 && { aliases }),
     })),
-    unserved: network.unserved,
+    places: network.places,
     lines: network.lines,
     walks,
     guides: network.guides,

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import type { Wording } from '../../src/i18n/wording';
 import { toStamp, type Minute } from '../../src/transit/clock';
+import type { Dataset } from '../../src/transit/dataset/open';
 import { MODES } from '../../src/transit/model';
 import { plan } from '../../src/transit/planner';
-import { readModes, readStation, readTime } from './arguments';
+import { readModes, readTime } from './arguments';
+import { readStation } from './readStation';
 
 const querySchema = v.pipe(
   v.string(),
@@ -17,14 +19,14 @@ const querySchema = v.pipe(
 );
 
 /** Answers one line of JSON with another. */
-export function answerLine(wording: Wording, line: string, now: Minute): string {
+export function answerLine(dataset: Dataset, wording: Wording, line: string, now: Minute): string {
   const { from, to, at, modes } = v.parse(querySchema, line);
   const route = {
-    originId: readStation(wording, from),
-    destinationId: readStation(wording, to),
+    originId: readStation(dataset, wording, from),
+    destinationId: readStation(dataset, wording, to),
     modes: readModes(modes),
   };
-  const journeys = plan(wording.dataset, route, readTime(at, now)).map(journey => ({
+  const journeys = plan(dataset, route, readTime(at, now)).map(journey => ({
     arrive: toStamp(journey.arrive),
     legs: journey.legs.map(leg => ({
       from: leg.fromId,
@@ -34,5 +36,5 @@ export function answerLine(wording: Wording, line: string, now: Minute): string 
       stops: leg.stops,
     })),
   }));
-  return JSON.stringify({ journeys, ...(wording.dataset.estimated && { estimated: true }) });
+  return JSON.stringify({ journeys, ...(dataset.estimated && { estimated: true }) });
 }

@@ -1,6 +1,7 @@
 import { journeyText, laterStartText, optionText, voiceFor, type FootText } from '../../src/i18n/journey';
 import { dotted, type Wording } from '../../src/i18n/wording';
 import { dayOf, type Minute } from '../../src/transit/clock';
+import type { Dataset } from '../../src/transit/dataset/open';
 import { laterStart } from '../../src/transit/otherTrips';
 import { modesNeeded, plan, type Route } from '../../src/transit/planner';
 
@@ -10,9 +11,9 @@ const footLines = ({ title, badge, steps, note, ifMissed }: FootText) => [
 ];
 
 /** The answer to a search as plain text, in the words of the Route Result screen. */
-export function directions(wording: Wording, route: Route, at: Minute): string {
-  const voice = voiceFor(wording, dayOf(at));
-  const { t, dataset } = voice;
+export function directions(dataset: Dataset, wording: Wording, route: Route, at: Minute): string {
+  const voice = voiceFor(dataset, wording, dayOf(at));
+  const { t } = voice;
   const journeys = plan(dataset, route, at);
   const title = `${voice.station(route.originId)} → ${voice.station(route.destinationId)}`;
   if (journeys.length === 0) {

@@ -68,6 +68,7 @@ export function publish({ gtfs, out, map, epochMs, acceptedLosses = [] }: Public
   const dataset = entryFor(datasetAs, dateAt(epochMs), last);
   const manifest: Manifest = {
     ...dataset,
+    format: file.format,
     publishedAt: dataset.version === last?.version ? last.publishedAt : new Date(epochMs).toISOString(),
     map: entryFor(() => map, dateAt(epochMs), last?.map),
   };

@@ -1,13 +1,12 @@
 import { AppState } from 'react-native';
-import { sendQueued, useOutbox } from '../features/feedback';
+import { sendQueued } from '../features/feedback';
 import { syncMap, useStoredMap } from '../features/map';
-import { restorePlanForm } from '../features/plan';
-import { useBookmarks } from '../features/saved';
-import { useRecentStations } from '../features/stations';
 import { checkIfDue, openInstalled, useDatasetMeta } from '../features/updates';
 import { i18n } from '../i18n';
 import { services } from '../services';
 import { discardLeftovers } from '../services/downloads';
+import { loadRecords } from '../store/storedStore';
+import { restorePlanForm } from '../store/usePlanForm';
 import { languageInUse, useSettings, type Settings } from '../store/useSettings';
 
 function applyLanguage(settings: Settings) {
@@ -16,25 +15,15 @@ function applyLanguage(settings: Settings) {
 }
 useSettings.subscribe(applyLanguage);
 
-async function restoreDownloads() {
-  const read = await Promise.all([useDatasetMeta.load(), useStoredMap.load()]);
-  await openInstalled();
-  // A record that could not be read may name any of the files.
-  if (read.includes(false)) return;
-  discardLeftovers([useDatasetMeta.getState().installed?.localPath, useStoredMap.getState().map?.localPath]);
-}
-
 /** Reads all that the first screen depends on. It never rejects: each record reports its own trouble. */
 export async function restoreState() {
-  await Promise.all([
-    useSettings.load(),
-    useBookmarks.load(),
-    useRecentStations.load(),
-    useOutbox.load(),
-    restorePlanForm(),
-    restoreDownloads(),
-  ]);
+  const allRead = await loadRecords();
+  await openInstalled();
+  restorePlanForm();
   applyLanguage(useSettings.getState());
+  // A record that could not be read may name any of the files.
+  if (!allRead) return;
+  discardLeftovers([useDatasetMeta.getState().installed?.localPath, useStoredMap.getState().map?.localPath]);
 }
 
 function syncInFront() {

@@ -27,7 +27,6 @@ export function createWording(language: Language, dataset: Dataset) {
     roughly,
     counted,
     language,
-    dataset,
     namesakeOf,
     withMode,
 

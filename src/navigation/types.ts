@@ -13,8 +13,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   RouteResult: Route & { at: Minute };
-  /** Without a time, it shows departures from now. */
-  StationTimetable: { stationId: string; at?: Minute };
+  /** Without a time, it shows departures from now. With a line and a direction, it opens filtered to them. */
+  StationTimetable: { stationId: string; at?: Minute; lineId?: string; direction?: string };
   Nearest: undefined;
   Settings: undefined;
   Feedback: undefined;

@@ -26,6 +26,12 @@ export function soundItems<T>(data: unknown, field: string, item: v.GenericSchem
 
 const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.unknown() }));
 
+const loaders: (() => Promise<boolean>)[] = [];
+
+/** Reads every record into its store, and tells whether all could be read. It never rejects. */
+export const loadRecords = async (): Promise<boolean> =>
+  (await Promise.all(loaders.map(load => load()))).every(Boolean);
+
 /** A zustand store that is kept as one versioned record. Reads and writes happen one at a time, in order. */
 export function storedStore<T extends object>({ key, version, schema, initial, salvage }: RecordSpec<T>) {
   const store = create<T>(() => initial);
@@ -74,12 +80,15 @@ export function storedStore<T extends object>({ key, version, schema, initial, s
       },
     );
 
+  /** Reads the record into the store. A failure is reported, and the next write reads again first. */
+  function load(): Promise<boolean> {
+    isRead = false;
+    return reporting('unreadable', inTurn(read));
+  }
+  loaders.push(load);
+
   return Object.assign(store, {
-    /** Reads the record into the store. A failure is reported, and the next write reads again first. */
-    load(): Promise<boolean> {
-      isRead = false;
-      return reporting('unreadable', inTurn(read));
-    },
+    load,
 
     /** Shows a change at once, then saves it. A failure is reported to the rider, and gives false. */
     update(change: (state: T) => Partial<T>): Promise<boolean> {

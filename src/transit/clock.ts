@@ -1,9 +1,12 @@
-import type { DayType, ServiceTime } from './model';
+import type { ServiceTime } from './model';
 
 /** Whole minutes since 1970-01-01 00:00 on Jakarta's clock, whatever the phone's zone. */
 export type Minute = number;
 /** Whole days since 1970-01-01 on Jakarta's calendar. */
 export type Day = number;
+
+/** "Now" is not a time until it is used. */
+export type When = Minute | 'now';
 
 export const DAY_MINUTES = 1440;
 /** A service day runs from 03:00 to 02:59. */
@@ -26,9 +29,6 @@ export function calendarOf(day: Day) {
 }
 
 export const isWeekend = (day: Day): boolean => (day + 5) % 7 < 2;
-
-export const dayTypeOf = (day: Day, holidays: ReadonlySet<Day>): DayType =>
-  isWeekend(day) || holidays.has(day) ? 'weekend' : 'weekday';
 
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -1,10 +1,19 @@
 import type * as v from 'valibot';
-import type { bilingualSchema, guideSchema, lineSchema } from './dataset/format';
+import type { guideSchema, lineSchema } from './dataset/format';
+import type { bilingual } from './dataset/values';
 
 export const MODES = ['KRL', 'MRT', 'LRT'] as const;
 export type Mode = (typeof MODES)[number];
 
 export const inModeOrder = (modes: readonly Mode[]): Mode[] => MODES.filter(mode => modes.includes(mode));
+
+/** The minutes that a rider may add to every change and walk. */
+export const EXTRAS = [0, 3, 6] as const;
+export type Extra = (typeof EXTRAS)[number];
+
+/** Whether a rider's time is the earliest to depart or the latest to arrive. */
+export const TIME_KINDS = ['depart', 'arrive'] as const;
+export type TimeKind = (typeof TIME_KINDS)[number];
 
 export const DAY_TYPES = ['weekday', 'weekend'] as const;
 export type DayType = (typeof DAY_TYPES)[number];
@@ -12,7 +21,7 @@ export type DayType = (typeof DAY_TYPES)[number];
 /** "HH:MM" of a service day, so the 00:22 after midnight is "24:22". */
 export type ServiceTime = string;
 
-export type Bilingual = v.InferOutput<typeof bilingualSchema>;
+export type Bilingual = v.InferOutput<typeof bilingual>;
 export type Line = v.InferOutput<typeof lineSchema>;
 export type Guide = v.InferOutput<typeof guideSchema>;
 

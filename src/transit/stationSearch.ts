@@ -53,8 +53,8 @@ export function createStationSearch(dataset: Dataset): (query: string) => Statio
       insteadOf: undefined,
       keys: keysOf([station.name, ...station.aliases]),
     })),
-    ...dataset.file.unserved.flatMap(({ name, useIds }) =>
-      useIds.map(id => ({ station: dataset.station(id), insteadOf: name, keys: keysOf([name]) })),
+    ...dataset.file.places.flatMap(({ name, stationIds }) =>
+      stationIds.map(id => ({ station: dataset.station(id), insteadOf: name, keys: keysOf([name]) })),
     ),
   ];
 

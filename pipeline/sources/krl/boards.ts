@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { boardLines, otherStations } from '../../../data/krl';
-import { dayOf, dayOfDate, dayTypeOf, minuteAt, serviceDayOf } from '../../../src/transit/clock';
+import { dayTypeOf, openCalendar } from '../../../src/transit/calendar';
+import { dayOf, isWeekend, minuteAt, serviceDayOf } from '../../../src/transit/clock';
 import type { DayType } from '../../../src/transit/model';
 import { dateAt } from '../../gtfs/times';
 import { network } from '../../network';
@@ -25,8 +26,8 @@ const lineIds = new Map(Object.entries(boardLines).map(([name, id]) => [squeezed
 /** A board has no date, and shows the day that it is asked on. Its calendar may not know our holidays or service days. */
 function dayTypeShown(epochMs: number): DayType {
   const minute = minuteAt(epochMs);
-  const dayType = dayTypeOf(serviceDayOf(minute), new Set(network.holidays.map(dayOfDate)));
-  if (dayType !== dayTypeOf(dayOf(minute), new Set())) {
+  const dayType = dayTypeOf(openCalendar(network).kindOf(serviceDayOf(minute)), 'KRL');
+  if ((dayType === 'weekend') !== isWeekend(dayOf(minute))) {
     throw new Error('On a holiday, or in the night between two day types, the boards could show either.');
   }
   return dayType;

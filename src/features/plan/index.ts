@@ -1,2 +1,1 @@
 export { PlanScreen } from './screens/PlanScreen';
-export { loadRoute, restorePlanForm, setLocatedOrigin, setModes } from './usePlanForm';

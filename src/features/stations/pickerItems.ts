@@ -1,4 +1,5 @@
 import { dotted, type Wording } from '../../i18n/wording';
+import type { Dataset } from '../../transit/dataset/open';
 import { stationsOn, type Line, type Station } from '../../transit/model';
 
 export interface HeadingItem {
@@ -14,8 +15,7 @@ export interface StationItem {
 export type PickerItem = HeadingItem | StationItem;
 
 /** The list before anything is typed: recent stations, then each line's in order. */
-export function browsingItems(wording: Wording, recentIds: string[]): PickerItem[] {
-  const { dataset } = wording;
+export function browsingItems(dataset: Dataset, wording: Wording, recentIds: string[]): PickerItem[] {
   function group(heading: HeadingItem, ids: string[]): PickerItem[] {
     const stations = [...new Set(ids)].flatMap(id => dataset.findStation(id) ?? []);
     return stations.length === 0 ? [] : [heading, ...stations.map(station => ({ station }))];
@@ -27,8 +27,8 @@ export function browsingItems(wording: Wording, recentIds: string[]): PickerItem
 }
 
 /** What could send a rider to the wrong place: the mode, a namesake, a one-way stop, a linked station. */
-export function stationNote(wording: Wording, { station, insteadOf }: StationItem): string {
-  const { t, dataset } = wording;
+export function stationNote(dataset: Dataset, wording: Wording, { station, insteadOf }: StationItem): string {
+  const { t } = wording;
   if (insteadOf) return t('stations.insteadOf', { name: insteadOf });
   const namesake = wording.namesakeOf(station);
   const onlyTowards = wording.onlyTowards(station.id);

@@ -1,2 +1,2 @@
 export { TimeSheet } from './components/TimeSheet';
-export { presetAt, stillCurrent, whenText, type When } from './when';
+export { presetAt, stillCurrent, whenText } from './when';

@@ -1,8 +1,5 @@
 import type { Wording } from '../../i18n/wording';
-import { clockText, dayOf, sinceMidnight, type Minute } from '../../transit/clock';
-
-/** "Now" is not a time until it is used. */
-export type When = Minute | 'now';
+import { clockText, dayOf, sinceMidnight, type Minute, type When } from '../../transit/clock';
 
 export const PRESETS = [
   { name: 'peakAm', minutes: 7 * 60 },

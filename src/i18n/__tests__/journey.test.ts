@@ -20,7 +20,7 @@ const small = smallDataset(
 );
 
 function read(from, to, time, { dataset = small, language = 'en' } = {}) {
-  const voice = voiceFor(createWording(language, dataset), dayOf(at(time)));
+  const voice = voiceFor(dataset, createWording(language, dataset), dayOf(at(time)));
   const journeys = plan(dataset, route(from, to), at(time));
   return {
     ...journeyText(voice, route(from, to), journeys[0], at(time)),

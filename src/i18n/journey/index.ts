@@ -1,4 +1,5 @@
-import { clockText, dayOf, dayTypeOf, isWeekend, serviceDayOf, type Minute } from '../../transit/clock';
+import { dayTypeOf } from '../../transit/calendar';
+import { clockText, dayOf, serviceDayOf, type Minute } from '../../transit/clock';
 import { itineraryOf } from '../../transit/itinerary';
 import type { Journey, Route } from '../../transit/planner';
 import { dotted } from '../wording';
@@ -26,7 +27,7 @@ const transfersText = ({ t, counted }: Voice, { legs }: Journey) =>
   [t('route.onFoot'), t('route.direct')][legs.length] ?? counted('route.transfers', legs.length - 1);
 
 function timetableText(voice: Voice, { serviceDay, depart }: Journey): string {
-  const timetable = voice.t(`route.${dayTypeOf(serviceDay, voice.dataset.holidays)}`);
+  const timetable = voice.t(`route.${dayTypeOf(voice.dataset.calendar.kindOf(serviceDay), 'KRL')}`);
   return serviceDay === dayOf(depart)
     ? timetable
     : voice.t('route.nightOf', { timetable, date: voice.date(serviceDay) });
@@ -44,7 +45,7 @@ export function journeyText(voice: Voice, route: Route, journey: Journey, at: Mi
   const { depart, arrive, serviceDay } = journey;
   const byTrain = journey.legs.length > 0;
   const duration = voice.roughly + voice.duration(arrive - depart);
-  const isHoliday = dataset.holidays.has(serviceDay) && !isWeekend(serviceDay);
+  const isHoliday = dataset.calendar.kindOf(serviceDay) === 'holiday';
   return {
     times: `${voice.time(depart)} – ${voice.time(arrive)}`,
     duration,

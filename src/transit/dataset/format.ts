@@ -1,21 +1,19 @@
 import * as v from 'valibot';
-import { DAY_MINUTES } from '../clock';
 import { MODES } from '../model';
+import { placeSchema } from './places';
+import { bilingual, date, minutes, text, texts, whole } from './values';
 import { VERSION_PATTERN } from './version';
 
 /** Raised when an app that knows only the previous format would misread the file. */
-export const FORMAT = 1;
+export const FORMAT = 2;
 const MAX_STATIONS = 4000;
 
-const text = v.pipe(v.string(), v.nonEmpty(), v.maxLength(400));
-const texts = v.array(text);
-const index = v.pipe(v.number(), v.integer(), v.minValue(0));
+const index = whole;
 const indexes = v.array(index);
-const minutes = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2 * DAY_MINUTES));
+const dates = v.array(date);
 const degrees = (limit: number) => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 
 export const versionSchema = v.pipe(v.string(), v.regex(VERSION_PATTERN));
-export const bilingualSchema = v.object({ en: text, id: text });
 
 export const lineSchema = v.object({
   id: text,
@@ -52,7 +50,7 @@ export const guideSchema = v.object({
   places: v.array(v.tuple([text, text])),
   steps: v.array(
     v.object({
-      ...bilingualSchema.entries,
+      ...bilingual.entries,
       /** Shown if any of these fits the trains that the rider gets off and on. Null is no train. */
       when: v.optional(v.array(v.object({ off: v.nullish(trainMatch), on: v.nullish(trainMatch) }))),
     }),
@@ -87,8 +85,11 @@ export const datasetSchema = v.object({
   format: v.literal(FORMAT),
   version: versionSchema,
   estimated: v.boolean(),
-  credit: v.array(bilingualSchema),
-  holidays: v.array(v.pipe(v.string(), v.isoDate())),
+  credit: v.array(bilingual),
+  holidays: dates,
+  /** As "MM-DD": they hold in every year. */
+  fixedHolidays: v.array(v.pipe(v.string(), v.regex(/^\d\d-\d\d$/))),
+  collectiveLeave: dates,
   stations: v.pipe(
     v.array(
       v.object({
@@ -103,7 +104,7 @@ export const datasetSchema = v.object({
     v.nonEmpty(),
     v.maxLength(MAX_STATIONS),
   ),
-  unserved: v.array(v.object({ name: text, useIds: texts })),
+  places: v.array(placeSchema),
   lines: v.array(lineSchema),
   walks: v.array(v.object({ from: index, to: index, minutes })),
   guides: v.array(guideSchema),

@@ -32,7 +32,7 @@ function faultOfIds(file: DatasetFile): string | undefined {
         [heading.towardsId],
       ]),
     ]),
-    ...file.unserved.map(place => place.useIds),
+    ...file.places.map(place => place.stationIds),
     ...file.guides.flatMap(guide => guide.places),
     ...matches.flatMap(match => [match.towards ?? [], match.from ?? []]),
   ].flat();

@@ -16,6 +16,10 @@ export const hostedFileSchema = v.object({
 export const manifestSchema = v.object({
   ...hostedFileSchema.entries,
   publishedAt: v.pipe(v.string(), v.isoTimestamp()),
+  /** The dataset's format. A manifest that names none has a dataset of the first. */
+  format: v.optional(v.pipe(v.number(), v.integer()), 1),
+  /** The last date on which every operator's times in this dataset were known to be current. */
+  confirmedOn: v.optional(v.pipe(v.string(), v.isoDate())),
   map: hostedFileSchema,
 });
 

@@ -1,4 +1,5 @@
-import { dayOfDate, dayTypeOf, type Day } from '../clock';
+import { dayTypeOf, openCalendar, type Calendar } from '../calendar';
+import type { Day } from '../clock';
 import { stationsOn, type DayType, type Line, type Station } from '../model';
 import { buildSchedule, type Schedule } from '../search/schedule';
 import type { DatasetFile } from './format';
@@ -9,7 +10,7 @@ export interface Dataset {
   estimated: boolean;
   stations: Station[];
   lines: Line[];
-  holidays: ReadonlySet<Day>;
+  calendar: Calendar;
   /** A station's place in `stations`, which is how the planner names it. */
   stationIndex: ReadonlyMap<string, number>;
   /** Nothing where an update has removed the station. */
@@ -45,7 +46,7 @@ export function openDataset(file: DatasetFile): Dataset {
       if (!modes.includes(line.mode)) modes.push(line.mode);
     }),
   );
-  const holidays = new Set(file.holidays.map(dayOfDate));
+  const calendar = openCalendar(file);
   const schedules: Partial<Record<DayType, Schedule>> = {};
 
   return {
@@ -54,7 +55,7 @@ export function openDataset(file: DatasetFile): Dataset {
     estimated: file.estimated,
     stations,
     lines: file.lines,
-    holidays,
+    calendar,
     stationIndex,
     findStation,
     station,
@@ -64,7 +65,7 @@ export function openDataset(file: DatasetFile): Dataset {
         id,
       ),
     scheduleOn(day) {
-      const dayType = dayTypeOf(day, holidays);
+      const dayType = dayTypeOf(calendar.kindOf(day), 'KRL');
       return (schedules[dayType] ??= buildSchedule(file, dayType));
     },
   };

@@ -5,7 +5,7 @@ import { Text } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { services } from '../../../services';
 import type { Locator } from '../../../services/location';
-import { setLocatedOrigin } from '../../plan';
+import { setLocatedOrigin } from '../../../store/usePlanForm';
 import { useFinder } from '../hooks/useFinder';
 import { Failure, Locating, Results } from './NearestScreen.view';
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { StationChips, useWording } from '../../../components/common';
 import { Badge, Button, Card, EmptyState, Notice, Row, Stack, Text } from '../../../components/ui';
 import type { LocationFailure, Locator } from '../../../services/location';
+import { useDataset } from '../../../store/useDataset';
 import { useColours } from '../../../theme';
 import { NETWORK_REACH_METRES, type Nearby } from '../../../transit/nearest';
 
@@ -52,7 +53,8 @@ interface ResultsProps {
 
 export function Results({ nearby, onUseAsOrigin, onViewTimetable }: ResultsProps) {
   const wording = useWording();
-  const { t, dataset } = wording;
+  const { t } = wording;
+  const dataset = useDataset();
   const actions = [
     { label: t('nearest.useAsOrigin'), act: onUseAsOrigin },
     { label: t('nearest.viewTimetable'), act: onViewTimetable },

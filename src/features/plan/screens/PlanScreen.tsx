@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { TabScreen, useWording } from '../../../components/common';
+import { useDataset } from '../../../store/useDataset';
 import { currentMinute, useNow } from '../../../store/useNow';
+import { setEnd, setModes, setWhen, swapEnds, usePlanForm, type End } from '../../../store/usePlanForm';
 import { useSettings } from '../../../store/useSettings';
 import { StationPicker } from '../../stations';
 import { stillCurrent, TimeSheet } from '../../time';
-import { setEnd, setModes, setWhen, swapEnds, usePlanForm, type End } from '../usePlanForm';
 import { PlanView, PROMPTS } from './PlanScreen.view';
 
 export function PlanScreen() {
-  const { t, dataset } = useWording();
+  const { t } = useWording();
+  const dataset = useDataset();
   const navigation = useNavigation();
   const form = usePlanForm();
   const modes = useSettings(settings => settings.enabledModes);

@@ -6,13 +6,14 @@ import { faArrowsUpDown } from '@fortawesome/free-solid-svg-icons/faArrowsUpDown
 import { StyleSheet } from 'react-native';
 import { Page, StationChips, useWording } from '../../../components/common';
 import { Badge, Button, Card, Chip, Icon, Notice, Row, Text } from '../../../components/ui';
+import { useDataset } from '../../../store/useDataset';
+import type { End } from '../../../store/usePlanForm';
 import { radius, space } from '../../../theme';
-import type { Minute } from '../../../transit/clock';
+import type { Minute, When } from '../../../transit/clock';
 import { shortVersion } from '../../../transit/dataset/version';
 import { MODES, type Mode, type Station } from '../../../transit/model';
-import { presetAt, whenText, type When } from '../../time';
+import { presetAt, whenText } from '../../time';
 import { FormRow } from '../components/FormRow';
-import type { End } from '../usePlanForm';
 
 export const PROMPTS = { originId: 'plan.chooseOrigin', destinationId: 'plan.chooseDestination' } as const;
 
@@ -31,7 +32,8 @@ interface Props {
 
 export function PlanView({ origin, destination, when, now, modes, onEdit, ...actions }: Props) {
   const wording = useWording();
-  const { t, dataset } = wording;
+  const { t } = wording;
+  const dataset = useDataset();
   const preset = presetAt(when);
   const sameStation = origin !== undefined && origin === destination;
   const endRow = (end: End, station?: Station) => ({

@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { Page, StackScreen, useWording } from '../../../components/common';
 import { voiceFor } from '../../../i18n/journey';
 import type { ScreenProps } from '../../../navigation/types';
+import { useDataset } from '../../../store/useDataset';
 import { useNow } from '../../../store/useNow';
+import { setModes } from '../../../store/usePlanForm';
 import { dayOf } from '../../../transit/clock';
 import { inModeOrder, type Mode } from '../../../transit/model';
 import { modesNeeded } from '../../../transit/planner';
-import { setModes } from '../../plan';
 import { BookmarkToggle } from '../../saved';
 import { StationGone } from '../../stations';
 import { NoRoute } from '../components/NoRoute';
@@ -15,7 +16,8 @@ import { RouteView } from './RouteScreen.view';
 
 function Answer({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
   const wording = useWording();
-  const voice = useMemo(() => voiceFor(wording, dayOf(params.at)), [wording, params.at]);
+  const dataset = useDataset();
+  const voice = useMemo(() => voiceFor(dataset, wording, dayOf(params.at)), [dataset, wording, params.at]);
   const trips = useTrips(voice.dataset, params, params.at);
   const now = useNow();
 
@@ -43,9 +45,10 @@ function Answer({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
 
 export function RouteScreen(props: ScreenProps<'RouteResult'>) {
   const wording = useWording();
+  const dataset = useDataset();
   const { params } = props.route;
   const ends = [params.originId, params.destinationId];
-  const known = ends.every(wording.dataset.findStation);
+  const known = ends.every(dataset.findStation);
   return (
     <StackScreen
       title={known ? ends.map(wording.station).join(' → ') : wording.t('route.title')}

@@ -2,6 +2,7 @@ import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { useRef } from 'react';
 import { useWording } from '../../../components/common';
 import { Badge, LinkCard, Row, Text } from '../../../components/ui';
+import { useDataset } from '../../../store/useDataset';
 import type { Bookmark } from '../useBookmarks';
 import { SwipeAway } from './SwipeAway';
 
@@ -14,7 +15,8 @@ interface Props {
 }
 
 export function BookmarkRow({ bookmark, available, onOpen, onRename, onDelete }: Props) {
-  const { t, dataset, station } = useWording();
+  const { t, station } = useWording();
+  const dataset = useDataset();
   /** The present touch has become a swipe or a long press, so its end is no tap. */
   const spent = useRef(false);
   const ends = [bookmark.originId, bookmark.destinationId]

@@ -3,15 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Page, showToast, TabScreen, useWording } from '../../../components/common';
 import { EmptyState, Text } from '../../../components/ui';
+import { useDataset } from '../../../store/useDataset';
 import { currentMinute } from '../../../store/useNow';
-import { loadRoute } from '../../plan';
+import { loadRoute } from '../../../store/usePlanForm';
 import { removeWithUndo, reportRefusal } from '../actions';
 import { BookmarkRow } from '../components/BookmarkRow';
 import { RenameDialog } from '../components/RenameDialog';
 import { markUsed, useBookmarks, type Bookmark } from '../useBookmarks';
 
 export function SavedScreen() {
-  const { t, dataset } = useWording();
+  const { t } = useWording();
+  const dataset = useDataset();
   const navigation = useNavigation();
   const { bookmarks } = useBookmarks();
   const [renaming, setRenaming] = useState<Bookmark>();

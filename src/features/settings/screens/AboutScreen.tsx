@@ -1,9 +1,11 @@
 import { Page, StackScreen, useWording } from '../../../components/common';
 import { Card, Stack, Text } from '../../../components/ui';
 import { services } from '../../../services';
+import { useDataset } from '../../../store/useDataset';
 
 export function AboutScreen() {
-  const { t, language, dataset } = useWording();
+  const { t, language } = useWording();
+  const dataset = useDataset();
   return (
     <StackScreen title={t('settings.about')}>
       <Page tabIndex={0}>

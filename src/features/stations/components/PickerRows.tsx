@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { LineChip, StationChips } from '../../../components/common';
 import { Row, Stack, Text, Touch } from '../../../components/ui';
 import type { Wording } from '../../../i18n/wording';
+import { useDataset } from '../../../store/useDataset';
 import { size, space, themedStyles } from '../../../theme';
 import { stationNote, type HeadingItem, type StationItem } from '../pickerItems';
 
@@ -23,7 +24,7 @@ interface Props extends StationItem {
 
 export const StationRow = memo(({ wording, onPick, ...item }: Props) => {
   const { station } = item;
-  const note = stationNote(wording, item);
+  const note = stationNote(useDataset(), wording, item);
   return (
     <Touch
       aria-label={[station.name, note, ...station.lineIds.map(id => wording.line(id))].join(', ')}

@@ -3,6 +3,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { LongList, useWording } from '../../../components/common';
 import { EmptyState } from '../../../components/ui';
+import { useDataset } from '../../../store/useDataset';
 import { createStationSearch } from '../../../transit/stationSearch';
 import { browsingItems, type PickerItem } from '../pickerItems';
 import { useRecentStations } from '../useRecentStations';
@@ -13,13 +14,14 @@ const typeOf = (item: PickerItem) => ('station' in item ? 'station' : 'heading')
 
 export function StationList({ onPick }: { onPick(stationId: string): void }) {
   const wording = useWording();
-  const { t, dataset } = wording;
+  const { t } = wording;
+  const dataset = useDataset();
   const [query, setQuery] = useState('');
   const { stationIds: recentIds } = useRecentStations();
   const search = useMemo(() => createStationSearch(dataset), [dataset]);
   const items = useMemo<PickerItem[]>(
-    () => (query.trim() ? search(query) : browsingItems(wording, recentIds)),
-    [query, search, wording, recentIds],
+    () => (query.trim() ? search(query) : browsingItems(dataset, wording, recentIds)),
+    [query, search, dataset, wording, recentIds],
   );
   const draw = useCallback<ListRenderItem<PickerItem>>(
     ({ item }) =>

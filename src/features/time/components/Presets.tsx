@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { RadioTile, Row, Text } from '../../../components/ui';
 import { space, themedStyles } from '../../../theme';
-import { toServiceTime } from '../../../transit/clock';
-import { presetAt, PRESETS, type When } from '../when';
+import { toServiceTime, type When } from '../../../transit/clock';
+import { presetAt, PRESETS } from '../when';
 
 export function Presets({ when, onPick }: { when: When; onPick(minutes: number): void }) {
   const { t } = useTranslation();

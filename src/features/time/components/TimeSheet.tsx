@@ -6,8 +6,7 @@ import { Sheet } from '../../../components/modals';
 import { Button, Chip, Choices, Icon, Row } from '../../../components/ui';
 import { useNow } from '../../../store/useNow';
 import { space } from '../../../theme';
-import { clockText, dayOf, midnightOf, sinceMidnight } from '../../../transit/clock';
-import type { When } from '../when';
+import { clockText, dayOf, midnightOf, sinceMidnight, type When } from '../../../transit/clock';
 import { Dial } from './Dial';
 import { Presets } from './Presets';
 

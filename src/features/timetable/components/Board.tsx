@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { LineChip, LongList } from '../../../components/common';
 import { Choices, EmptyState, Notice, Stack, Text } from '../../../components/ui';
 import { dotted, type Wording } from '../../../i18n/wording';
+import { useDataset } from '../../../store/useDataset';
 import { space } from '../../../theme';
 import { boardFrom, type BoardRow } from '../../../transit/board';
-import { dayOf, type Minute } from '../../../transit/clock';
+import { dayOf, type Minute, type When } from '../../../transit/clock';
 import type { Station } from '../../../transit/model';
-import type { When } from '../../time';
 import { DepartureRow } from './DepartureRow';
 
 interface Props {
@@ -24,7 +24,8 @@ interface Props {
 }
 
 export function Board({ form, wording, station, when, at, time }: Props) {
-  const { t, dataset } = wording;
+  const { t } = wording;
+  const dataset = useDataset();
   const [filter, setFilter] = useState<{ stationId: string; lineId?: string }>();
   const lineId = filter?.stationId === station.id ? filter.lineId : undefined;
   const board = useMemo(() => boardFrom(dataset, station.id, at), [dataset, station, at]);

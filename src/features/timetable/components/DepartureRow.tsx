@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { LineChip } from '../../../components/common';
 import { Row, Stack, Text } from '../../../components/ui';
 import { dotted, type Wording } from '../../../i18n/wording';
+import { useDataset } from '../../../store/useDataset';
 import { radius, space, themedStyles } from '../../../theme';
 import type { BoardRow } from '../../../transit/board';
 import type { Day } from '../../../transit/clock';
@@ -17,7 +18,8 @@ interface Props {
 
 export const DepartureRow = memo(({ wording, row, askedDay, first, last }: Props) => {
   const styles = useStyles();
-  const { t, dataset } = wording;
+  const { t } = wording;
+  const dataset = useDataset();
   const time = wording.time(row.at);
   const mark = wording.dayShift(row.at, askedDay);
   const sign = signText(dataset, row);

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen, TabScreen, useWording } from '../../../components/common';
 import type { ScreenProps } from '../../../navigation/types';
+import { useDataset } from '../../../store/useDataset';
 import { useNow } from '../../../store/useNow';
+import type { When } from '../../../transit/clock';
 import { StationPicker } from '../../stations';
-import { stillCurrent, TimeSheet, type When } from '../../time';
+import { stillCurrent, TimeSheet } from '../../time';
 import { TimetableView } from './TimetableScreen.view';
 
 function Timetable(opened: { stationId?: string; at?: When }) {
-  const { t, dataset } = useWording();
+  const { t } = useWording();
+  const dataset = useDataset();
   const now = useNow();
   const [stationId, setStationId] = useState(opened.stationId);
   const [chosen, setChosen] = useState<When>();

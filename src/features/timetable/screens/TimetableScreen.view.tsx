@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Page, useWording } from '../../../components/common';
 import { Card, Chip, EmptyState, Icon, Row, Text, Touch } from '../../../components/ui';
 import { space } from '../../../theme';
-import { clockText, type Minute } from '../../../transit/clock';
+import { clockText, type Minute, type When } from '../../../transit/clock';
 import type { Station } from '../../../transit/model';
-import { whenText, type When } from '../../time';
+import { whenText } from '../../time';
 import { Board } from '../components/Board';
 
 interface Props {

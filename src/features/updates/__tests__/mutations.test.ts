@@ -44,7 +44,7 @@ function mutate(file, pick) {
 
 function rideOn(dataset, pick) {
   const at = MONDAY + pick([0, 4, 5, 6]) * DAY_MINUTES + pick([5, 420, 750, 1050, 1400]);
-  const voice = voiceFor(createWording(pick(['en', 'id']), dataset), dayOf(at));
+  const voice = voiceFor(dataset, createWording(pick(['en', 'id']), dataset), dayOf(at));
   const { id, name } = pick(dataset.stations);
   createStationSearch(dataset)(name);
   boardFrom(dataset, id, at).slice(0, 5).forEach(voice.directionAndNumber);

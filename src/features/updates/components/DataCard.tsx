@@ -3,6 +3,7 @@ import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleE
 import { useWording } from '../../../components/common';
 import { Badge, Button, Card, Notice, Row, Stack, Text } from '../../../components/ui';
 import { services } from '../../../services';
+import { useDataset } from '../../../store/useDataset';
 import { useSettings } from '../../../store/useSettings';
 import { clockText, dayOf, minuteAt } from '../../../transit/clock';
 import { shortVersion } from '../../../transit/dataset/version';
@@ -14,7 +15,8 @@ const GOOD = { tone: 'good', glyph: faCircleCheck } as const;
 const BAD = { tone: 'error', glyph: faCircleExclamation } as const;
 
 export function DataCard() {
-  const { t, dataset, date } = useWording();
+  const { t, date } = useWording();
+  const dataset = useDataset();
   const { datasetHost } = services();
   const { status } = useCheck();
   const { lastCheckedAt } = useDatasetMeta();

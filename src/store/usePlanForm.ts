@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { storedStore } from '../../store/storedStore';
-import { useSettings } from '../../store/useSettings';
-import { inModeOrder, type Mode } from '../../transit/model';
-import type { Route } from '../../transit/planner';
-import type { When } from '../time';
+import type { When } from '../transit/clock';
+import { storedStore } from './storedStore';
+import { useSettings } from './useSettings';
+import { inModeOrder, type Mode } from '../transit/model';
+import type { Route } from '../transit/planner';
 
 const endsSchema = v.object({ originId: v.optional(v.string()), destinationId: v.optional(v.string()) });
 type Ends = v.InferOutput<typeof endsSchema>;
@@ -20,8 +20,8 @@ const lastEnds = storedStore<Ends>({ key: 'plan', version: 1, schema: endsSchema
 
 export const usePlanForm = create<PlanForm>(() => ({ when: 'now', located: [] }));
 
-export async function restorePlanForm() {
-  await lastEnds.load();
+/** Call it once the records are read. */
+export function restorePlanForm() {
   usePlanForm.setState({ ...lastEnds.getState(), ...usePlanForm.getInitialState() }, true);
 }
 
