@@ -25,6 +25,7 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['src/transit', 'src/i18n', 'data', 'pipeline', 'dev'],
       testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!ky/)'],
     },
     {
       ...reactNative,
