@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { WordingProvider } from '../components/common';
 import { i18n } from '../i18n';
 import { Shell } from './Shell';
 import { keepInSync, restoreState } from './start';
@@ -17,7 +18,13 @@ export function App() {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>{restored && <Shell />}</I18nextProvider>
+        <I18nextProvider i18n={i18n}>
+          {restored && (
+            <WordingProvider>
+              <Shell />
+            </WordingProvider>
+          )}
+        </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

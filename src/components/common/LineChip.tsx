@@ -9,9 +9,12 @@ import { Row, Text } from '../ui';
 /** Always with its letters, since several lines share a hue. Text beside it names the line aloud. */
 export const LineChip = memo(({ line }: { line: Line }) => (
   <View aria-hidden style={styles.chip}>
-    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
-      <Rect width="100%" height="100%" rx={size.chip / 2} fill={line.colour} />
-    </Svg>
+    {/* Yoga takes an absolute child's percentages from the room offered to its parent, so a view gives them a box. */}
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Rect width="100%" height="100%" rx={size.chip / 2} fill={line.colour} />
+      </Svg>
+    </View>
     <Text type="tag" style={{ color: inkOn(line.colour) }}>
       {line.code}
     </Text>
@@ -33,7 +36,7 @@ const styles = StyleSheet.create({
   chip: {
     minWidth: size.chip,
     minHeight: size.chip,
-    paddingHorizontal: 5,
+    paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -3,18 +3,18 @@ import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
 import { IconButton } from '../ui';
 import { TopBar } from './TopBar';
+import { useWording } from './useWording';
 
 type Props = ComponentProps<typeof TopBar> & { children: ReactNode };
 
 /** The frame of a tab: its title on the left, and Settings on the right. */
 export function TabScreen({ children, ...bar }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const settings = (
     <IconButton label={t('settings.title')} glyph={faGear} onPress={() => navigation.navigate('Settings')} />
@@ -29,7 +29,7 @@ export function TabScreen({ children, ...bar }: Props) {
 
 /** The frame of a screen above the tabs. Given `onClose` it is a modal, with a cross in place of Back. */
 export function StackScreen({ children, onClose, ...bar }: Props & { onClose?(): void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useNavigation();
   const leave = onClose
     ? { label: t('common.close'), glyph: faXmark, onPress: onClose }

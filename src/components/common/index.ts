@@ -2,4 +2,4 @@ export { LineChip, StationChips } from './LineChip';
 export { LongList } from './LongList';
 export { Page, StackScreen, TabScreen } from './Screen';
 export { showToast, Toasts } from './Toasts';
-export { useWording } from './useWording';
+export { useWording, WordingProvider } from './useWording';

@@ -7,24 +7,24 @@ import { Overlay } from './Overlay';
 interface Props {
   title: string;
   confirm: Action & { disabled?: boolean };
-  /** Also what the scrim and the back button do. */
-  dismiss: Action;
+  /** Also what the scrim and the back button do. Without it, the only way on is to confirm. */
+  dismiss?: Action;
   children: ReactNode;
 }
 
 export function Dialog({ title, confirm, dismiss, children }: Props) {
   const styles = useStyles();
   return (
-    <Overlay title={title} onClose={dismiss.onPress} style={styles.overlay}>
+    <Overlay title={title} onClose={() => dismiss?.onPress()} style={styles.overlay}>
       <View style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           <Text type="heading" role="heading">
             {title}
           </Text>
           {children}
-          <View>
+          <View style={!dismiss && styles.loneButton}>
             <Button {...confirm} />
-            <Button look="link" {...dismiss} />
+            {dismiss && <Button look="link" {...dismiss} />}
           </View>
         </ScrollView>
       </View>
@@ -43,5 +43,6 @@ const useStyles = themedStyles(colours => ({
     borderRadius: radius.overlay,
     backgroundColor: colours.card,
   },
+  loneButton: { paddingBottom: space.m },
   body: { gap: space.m, padding: space.l, paddingBottom: space.s },
 }));

@@ -8,33 +8,41 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { themedStyles } from '../../theme';
+import { KeyboardReady } from '../ui/Input';
+import { useWindowFocus } from './useWindowFocus';
 
 interface Props {
   title: string;
   /** Called for the scrim, Android's back button and iOS's escape gesture. */
   onClose(): void;
+  /** From 0 to 1, for content that makes its own entrance and exit. The scrim then follows it. */
+  presence?: SharedValue<number>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A layer over the whole app, shown for as long as it is mounted, and kept above the keyboard. */
-export function Overlay({ title, onClose, style, children }: Props) {
+export function Overlay({ title, onClose, presence, style, children }: Props) {
   const styles = useStyles();
+  const { focused, onShow } = useWindowFocus();
+  const fading = useAnimatedStyle(() => ({ opacity: presence?.get() ?? 1 }));
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={useReducedMotion() || presence ? 'none' : 'fade'}
+      onShow={onShow}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fading]} />
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          {children}
+          <KeyboardReady value={focused}>{children}</KeyboardReady>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -42,6 +50,6 @@ export function Overlay({ title, onClose, style, children }: Props) {
 }
 
 const useStyles = themedStyles(colours => ({
-  scrim: { flex: 1, backgroundColor: colours.scrim },
+  scrim: { backgroundColor: colours.scrim },
   fill: { flex: 1 },
 }));

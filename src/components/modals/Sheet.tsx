@@ -1,43 +1,81 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { floating, MOTION_MS, radius, space, themedStyles } from '../../theme';
-import { IconButton, Row, Text } from '../ui';
+import { floating, radius, size, space, themedStyles, type Colours } from '../../theme';
+import { useWording } from '../common/useWording';
+import { IconButton, Row, Stack, Text } from '../ui';
 import { Overlay } from './Overlay';
+import { useSlide } from './useSlide';
 
-const RISE = 160;
+export interface SheetHandle {
+  /** Slides the sheet out, as its cross does. */
+  close(): void;
+}
 
 interface Props {
+  ref?: Ref<SheetHandle>;
   title: string;
+  subtitle?: string;
+  subtitleInk?: keyof Colours;
+  /** Takes the screen's height, and leaves the scrolling and the margins to its children. */
+  tall?: boolean;
+  /** Called once the sheet has slid out. Unmount it then. */
   onClose(): void;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, footer, children }: Props) {
-  const { t } = useTranslation();
+export function Sheet({
+  ref,
+  title,
+  subtitle,
+  subtitleInk = 'quiet',
+  tall,
+  onClose,
+  footer,
+  children,
+}: Props) {
+  const { t } = useWording();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(RISE);
-  useEffect(() => drop.set(withTiming(0, { duration: MOTION_MS })), [drop]);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const { presence, leaving, leave } = useSlide(onClose);
+  useImperativeHandle(ref, () => ({ close: leave }));
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: `${100 * (1 - presence.get())}%` }] }));
+  const paddingBottom = insets.bottom + (tall && !footer ? 0 : space.m);
 
   return (
-    <Overlay title={title} onClose={onClose} style={[styles.overlay, { paddingTop: insets.top + space.s }]}>
-      <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + space.m }, rising]}>
+    <Overlay
+      title={title}
+      presence={presence}
+      onClose={leave}
+      style={[styles.overlay, { paddingTop: insets.top + space.s }]}
+    >
+      <Animated.View style={[styles.sheet, tall && styles.tall, { paddingBottom }, sliding]}>
         <View style={styles.grabber} />
-        <Row spread style={styles.header}>
-          <Text type="heading" role="heading">
-            {title}
-          </Text>
-          <IconButton label={t('common.close')} glyph={faXmark} onPress={onClose} />
+        <Row style={styles.header}>
+          <Stack fill>
+            <Text type="heading" role="heading">
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text type="caption" ink={subtitleInk}>
+                {subtitle}
+              </Text>
+            )}
+          </Stack>
+          <IconButton label={t('common.close')} glyph={faXmark} ink="text" onPress={leave} />
         </Row>
-        <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+        {tall ? (
+          <Stack fill>{children}</Stack>
+        ) : (
+          <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
+      {/* A sheet on its way out takes no second choice. */}
+      {leaving && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Overlay>
   );
 }
@@ -51,6 +89,7 @@ const useStyles = themedStyles(colours => ({
     borderTopRightRadius: radius.overlay,
     backgroundColor: colours.card,
   },
+  tall: { flex: 1, marginTop: size.bar },
   grabber: {
     alignSelf: 'center',
     width: 36,
@@ -59,7 +98,7 @@ const useStyles = themedStyles(colours => ({
     borderRadius: radius.pill,
     backgroundColor: colours.border,
   },
-  header: { paddingLeft: space.m, paddingRight: space.xs },
+  header: { paddingLeft: space.m, paddingRight: space.xs, paddingBottom: space.xs },
   body: { gap: space.s + space.xs, paddingHorizontal: space.m },
   footer: { gap: space.s, paddingHorizontal: space.m, paddingTop: space.s },
 }));

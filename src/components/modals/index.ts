@@ -1,3 +1,3 @@
 export { Dialog } from './Dialog';
 export { Overlay } from './Overlay';
-export { Sheet } from './Sheet';
+export { Sheet, type SheetHandle } from './Sheet';

@@ -12,12 +12,17 @@ interface Props {
 
 export function Badge({ label, tone = 'neutral', glyph }: Props) {
   const { ink, ground } = tones[tone];
+  const box = [styles.badge, { backgroundColor: useColours()[ground] }];
+  const text = (
+    <Text type="tag" ink={ink} style={!glyph && box}>
+      {label}
+    </Text>
+  );
+  if (!glyph) return text;
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: useColours()[ground] }]}>
-      {glyph && <Icon glyph={glyph} ink={ink} size={12} />}
-      <Text type="tag" ink={ink}>
-        {label}
-      </Text>
+    <Row gap="xs" style={box}>
+      <Icon glyph={glyph} ink={ink} size={12} />
+      {text}
     </Row>
   );
 }
@@ -31,7 +36,13 @@ export function NumberDot({ number }: { number: number }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: space.s, paddingVertical: 3, borderRadius: radius.badge },
+  badge: {
+    flexShrink: 0,
+    maxWidth: '100%',
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    borderRadius: radius.badge,
+  },
   dot: {
     minWidth: 22,
     paddingVertical: 3,

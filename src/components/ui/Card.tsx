@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, type Colours } from '../../theme';
 import { Text } from './Text';
 
 interface Props extends ViewProps {
@@ -19,13 +19,13 @@ export function Card({ title, style, children, ...props }: Props) {
   );
 }
 
-const useStyles = themedStyles(colours => ({
-  card: {
-    gap: space.s,
-    padding: space.m,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.card,
-  },
-}));
+export const cardStyle = (colours: Colours) => ({
+  gap: space.s,
+  padding: space.m,
+  borderRadius: radius.card,
+  borderWidth: 1,
+  borderColor: colours.border,
+  backgroundColor: colours.card,
+});
+
+const useStyles = themedStyles(colours => ({ card: cardStyle(colours) }));

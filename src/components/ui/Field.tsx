@@ -1,5 +1,6 @@
-import { TextInput, type TextInputProps } from 'react-native';
-import { radius, size, space, themedStyles, typeScale, useColours } from '../../theme';
+import type { TextInputProps } from 'react-native';
+import { radius, size, space, themedStyles, typeScale } from '../../theme';
+import { Input } from './Input';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -11,6 +12,7 @@ interface Props extends TextInputProps {
   error?: string;
 }
 
+/** Its counter leaves out spaces at either end, as the forms' rules do. */
 export function Field({ label, error, ...input }: Props) {
   useAnnouncement(error);
   const styles = useStyles();
@@ -21,12 +23,11 @@ export function Field({ label, error, ...input }: Props) {
           {label}
         </Text>
         <Text type="caption" ink="quiet" tabular>
-          {input.value.length}/{input.maxLength}
+          {input.value.trim().length}/{input.maxLength}
         </Text>
       </Row>
-      <TextInput
+      <Input
         aria-label={label}
-        placeholderTextColor={useColours().quiet}
         style={[styles.input, input.multiline && styles.tall, error !== undefined && styles.wrong]}
         {...input}
       />

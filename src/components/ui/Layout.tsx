@@ -17,9 +17,19 @@ export function Stack({ gap, fill, style, ...props }: Props) {
   return <View style={[gap && gaps[gap], fill && styles.fill, style]} {...props} />;
 }
 
-export function Row({ gap = 's', wrap, spread, style, ...props }: RowProps) {
+export function Row({ gap = 's', fill, wrap, spread, style, ...props }: RowProps) {
   return (
-    <Stack gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} {...props} />
+    <View
+      style={[
+        styles.row,
+        gaps[gap],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+      {...props}
+    />
   );
 }
 

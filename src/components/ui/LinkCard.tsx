@@ -1,8 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
-import { Card } from './Card';
+import { space, themedStyles } from '../../theme';
+import { cardStyle } from './Card';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -17,24 +16,23 @@ interface Props extends TouchProps {
 /** A card that leads to another screen. */
 export function LinkCard({ glyph, title, children, ...props }: Props) {
   return (
-    <Touch {...props}>
-      <Card style={styles.card}>
-        <IconTile glyph={glyph} />
-        <Stack fill gap="xs">
-          <Text type="value">{title}</Text>
-          {children}
-        </Stack>
-        <Icon glyph={faChevronRight} ink="quiet" size={12} />
-      </Card>
+    <Touch style={useStyles().card} {...props}>
+      <IconTile glyph={glyph} />
+      <Stack fill gap="xs">
+        <Text type="value">{title}</Text>
+        {children}
+      </Stack>
+      <Icon glyph={faChevronRight} ink="quiet" size={12} />
     </Touch>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colours => ({
   card: {
+    ...cardStyle(colours),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s + space.xs,
     paddingVertical: space.s + space.xs,
   },
-});
+}));

@@ -12,14 +12,7 @@ interface Props extends TextProps {
 export function Text({ type = 'body', ink = 'text', centred, tabular, style, ...props }: Props) {
   return (
     <NativeText
-      style={[
-        styles.wrapping,
-        types[type],
-        useInks()[ink],
-        centred && styles.centred,
-        tabular && styles.tabular,
-        style,
-      ]}
+      style={[types[type], useInks()[ink], centred && styles.centred, tabular && styles.tabular, style]}
       {...props}
     />
   );
@@ -28,9 +21,11 @@ export function Text({ type = 'body', ink = 'text', centred, tabular, style, ...
 const useInks = themedStyles(colours =>
   Object.fromEntries(Object.entries(colours).map(([ink, color]) => [ink, { color }])),
 );
-const types = StyleSheet.create(typeScale);
+const WRAPPING = { flexShrink: 1, minWidth: 0 };
+const types = StyleSheet.create(
+  Object.fromEntries(Object.entries(typeScale).map(([type, font]) => [type, { ...font, ...WRAPPING }])),
+);
 const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -6,6 +6,7 @@ export { Choices } from './Choices';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { Icon, IconTile, type Glyph } from './Icon';
+export { Input } from './Input';
 export { Row, Stack } from './Layout';
 export { LinkCard } from './LinkCard';
 export { Notice, type Action } from './Notice';
