@@ -59,3 +59,14 @@ test('About has the version, the privacy promise, the credit and who we are not'
     await expect(app.text(text)).toBeVisible();
   }
 });
+
+test('settings from the first release gain "Time at changes", which outlives a restart', async ({ app }) => {
+  await app.open({ stored: { settings: { theme: 'dark', autoUpdate: false, enabledModes: ['KRL'] } } });
+  await app.tap('Settings');
+  await expect(app.role('radio', 'Normal')).toBeChecked();
+  await app.role('radio', '+3 min').tap();
+  await app.restart();
+  await app.tap('Settings');
+  await expect(app.role('radio', '+3 min')).toBeChecked();
+  await expect(app.role('radio', 'Dark')).toBeChecked();
+});

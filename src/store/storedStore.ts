@@ -1,30 +1,19 @@
-import * as v from 'valibot';
 import { create } from 'zustand';
 import { services } from '../services';
+import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
 
-export type StorageTrouble = 'unreadable' | 'notSaved';
+export { soundItems } from './recordFormat';
+
+export type StorageTrouble = 'unreadable' | 'notSaved' | 'fromNewerApp';
 
 /** The latest trouble that the rider has not been told of. */
 export const useStorageTrouble = create<{ trouble?: StorageTrouble }>(() => ({}));
 
-interface RecordSpec<T> {
-  key: string;
-  /** Of the stored format. Raising it needs a migration of every released one. */
-  version: number;
-  schema: v.GenericSchema<unknown, T>;
-  initial: T;
-  /** Rescues what it can from data of this version that fails the schema. */
-  salvage?(data: unknown): T;
-}
+class NewerRecordError extends Error {}
 
-/** The items of `data[field]` that pass a schema, for a list whose neighbours should outlive one bad item. */
-export function soundItems<T>(data: unknown, field: string, item: v.GenericSchema<unknown, T>): T[] {
-  const list = v.safeParse(v.object({ [field]: v.array(v.unknown()) }), data);
-  const results = list.success ? list.output[field].map(entry => v.safeParse(item, entry)) : [];
-  return results.flatMap(result => (result.success ? [result.output] : []));
-}
-
-const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.unknown() }));
+/** Why a `commit` was refused. */
+export const troubleOf = (error: unknown, usual: StorageTrouble = 'notSaved'): StorageTrouble =>
+  error instanceof NewerRecordError ? 'fromNewerApp' : usual;
 
 const loaders: (() => Promise<boolean>)[] = [];
 
@@ -33,8 +22,8 @@ export const loadRecords = async (): Promise<boolean> =>
   (await Promise.all(loaders.map(load => load()))).every(Boolean);
 
 /** A zustand store that is kept as one versioned record. Reads and writes happen one at a time, in order. */
-export function storedStore<T extends object>({ key, version, schema, initial, salvage }: RecordSpec<T>) {
-  const store = create<T>(() => initial);
+export function storedStore<T extends object>({ key, ...format }: { key: string } & RecordFormat<T>) {
+  const store = create<T>(() => format.initial);
   let isRead = false;
   /** Changes made before the record could be read, to be made again on top of it. */
   let early: ((state: T) => Partial<T>)[] = [];
@@ -46,36 +35,31 @@ export function storedStore<T extends object>({ key, version, schema, initial, s
     return turn;
   }
 
-  function decode(text: string): { stored: T; sound: boolean } {
-    const record = v.safeParse(envelope, text);
-    const data = record.success && record.output.version === version ? record.output.data : undefined;
-    const { success, output } = v.safeParse(schema, data);
-    return { stored: success ? output : (salvage?.(data) ?? initial), sound: success };
-  }
-
   async function read() {
     const text = await services().storage.read(key);
-    const { stored, sound } = text === null ? { stored: initial, sound: true } : decode(text);
+    const { data, condition } = decodeRecord(format, text);
+    // It stays unread, and so is never written over.
+    if (condition === 'newer') throw new NewerRecordError(key);
     store.setState(
-      early.reduce((state, change) => ({ ...state, ...change(state) }), stored),
+      early.reduce((state, change) => ({ ...state, ...change(state) }), data),
       true,
     );
-    if (text !== null && !sound) {
+    if (text !== null && condition === 'damaged') {
       useStorageTrouble.setState({ trouble: 'unreadable' });
       await services().storage.write(`${key}.unreadable.${services().now()}`, text);
-      await write(stored);
+      await write(data);
     }
     early = [];
     isRead = true;
   }
 
-  const write = (data: T) => services().storage.write(key, JSON.stringify({ version, data }));
+  const write = (data: T) => services().storage.write(key, encodeRecord(format, data));
 
-  const reporting = (trouble: StorageTrouble, work: Promise<void>) =>
+  const reporting = (usual: StorageTrouble, work: Promise<void>) =>
     work.then(
       () => true,
-      () => {
-        useStorageTrouble.setState({ trouble });
+      error => {
+        useStorageTrouble.setState({ trouble: troubleOf(error, usual) });
         return false;
       },
     );

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES, languageOf, type Language } from '../i18n';
 import { services } from '../services';
-import { MODES } from '../transit/model';
+import { EXTRAS, MODES } from '../transit/model';
 import { storedStore } from './storedStore';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
@@ -14,14 +14,16 @@ const settingsSchema = v.object({
   language: v.optional(v.picklist(LANGUAGES)),
   autoUpdate: v.boolean(),
   enabledModes: modesSchema,
+  extraMinutes: v.picklist(EXTRAS),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const useSettings = storedStore<Settings>({
   key: 'settings',
-  version: 1,
+  version: 2,
+  migrations: { 1: settings => ({ extraMinutes: 0, ...settings }) },
   schema: settingsSchema,
-  initial: { theme: 'system', autoUpdate: true, enabledModes: [...MODES] },
+  initial: { theme: 'system', autoUpdate: true, enabledModes: [...MODES], extraMinutes: 0 },
 });
 
 export const languageInUse = (settings: Settings): Language =>

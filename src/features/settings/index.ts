@@ -1,2 +1,3 @@
+export { ExtraTimeSheet } from './components/ExtraTime';
 export { AboutScreen } from './screens/AboutScreen';
 export { SettingsScreen } from './screens/SettingsScreen';

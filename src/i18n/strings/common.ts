@@ -9,6 +9,10 @@ export const en = {
   estimated: 'These times are estimates (≈), not the operators’ timetable. Check the station’s board.',
   notSaved: 'Could not save this on your phone. Free some space and try again.',
   unreadable: 'Some saved data could not be read. It has not been erased.',
+  fromNewerApp: 'Some saved data is from a newer Sambung. It is kept: update the app to use or change it.',
+  crashTitle: 'This screen stopped working',
+  crashText: 'Your saved routes and settings are safe.',
+  crashAction: 'Back to Plan',
 };
 
 export const id: typeof en = {
@@ -22,4 +26,8 @@ export const id: typeof en = {
   estimated: 'Waktu ini hanya perkiraan (≈), bukan jadwal resmi operator. Periksa papan jadwal di stasiun.',
   notSaved: 'Gagal menyimpan di ponsel. Kosongkan sebagian ruang, lalu coba lagi.',
   unreadable: 'Sebagian data tersimpan tidak terbaca. Data itu tidak dihapus.',
+  fromNewerApp: 'Ada data dari Sambung versi lebih baru. Datanya aman. Perbarui aplikasi untuk memakainya.',
+  crashTitle: 'Halaman ini bermasalah',
+  crashText: 'Rute tersimpan dan pengaturan Anda tetap aman.',
+  crashAction: 'Kembali ke awal',
 };

@@ -7,6 +7,7 @@ import { THEME_CHOICES, useSettings } from '../../../store/useSettings';
 import { FeedbackLink } from '../../feedback';
 import { MapCacheCard } from '../../map';
 import { DataCard } from '../../updates';
+import { ExtraTime } from '../components/ExtraTime';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t, language } = useWording();
@@ -29,6 +30,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             value={language}
             onChange={value => useSettings.update(() => ({ language: value }))}
           />
+        </Card>
+        <Card title={t('settings.extraTime')}>
+          <ExtraTime />
         </Card>
         <DataCard />
         <MapCacheCard />
