@@ -94,6 +94,7 @@ test('Settings shows the map’s size, downloads it again and clears it', async 
   expect(await downloadedFiles(page)).toEqual([expect.stringContaining(mapFileName(versionOfRelease(1)))]);
 
   await app.tap('Clear map');
+  await app.tap('Clear');
   await expect(app.text('Map cleared')).toBeVisible();
   expect(await downloadedFiles(page)).toEqual([]);
   await app.tap('Back');

@@ -10,7 +10,8 @@ declare global {
 
 export const connectivity: Connectivity = {
   isOnline: async () => useConditions.getState().online,
-  onReturn: listener => useConditions.subscribe((now, before) => now.online && !before.online && listener()),
+  onChange: listener =>
+    useConditions.subscribe((now, before) => now.online !== before.online && listener(now.online)),
 };
 
 export const background: Background = {

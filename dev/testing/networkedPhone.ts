@@ -4,7 +4,8 @@ import { datasetFileName, MANIFEST_FILE, mapFileName } from '../../src/transit/d
 import { nativeFs } from './nativeFs';
 
 export const BUNDLED = '2027.1.9.2';
-export const datasetFile = jest.requireActual('../../generated/dataset.json');
+/** Its times pass for the operators' own, in a clone without their records too. */
+export const datasetFile = { ...jest.requireActual('../../generated/dataset.json'), estimated: false };
 export const bytesOf = content => Buffer.from(JSON.stringify(content));
 
 // Libraries load once, outside any test's time limit, so that a launch costs only the app's own modules.
@@ -24,6 +25,8 @@ export class NetworkedPhone {
   online = true;
   diskFull = false;
   requests = [];
+  toasts = [];
+  appVersion = '1.0.0';
   watchers = new Set();
   /** By the start of a file's name, what to lay over the host's answer. */
   faults = {};
@@ -39,6 +42,7 @@ export class NetworkedPhone {
     const map = Buffer.from(`The picture of map ${mapVersion}`);
     const manifest = {
       ...describeFile(version, dataset),
+      format: datasetFile.format,
       publishedAt: '2027-01-10T20:00:00Z',
       map: describeFile(mapVersion, map),
       ...claims,
@@ -60,15 +64,27 @@ export class NetworkedPhone {
   asked = kind => this.requests.filter(name => name.startsWith(kind)).length;
   files = kind => [...this.disk.keys()].filter(path => path.includes(`-${kind}`));
 
-  foreground() {
-    this.onAppState('active');
+  setAppState(state) {
+    require('react-native').AppState.currentState = state;
+    this.onAppState(state);
     return pass();
   }
 
-  reconnect() {
-    this.online = true;
-    [...this.watchers].forEach(listener => listener());
+  foreground = () => this.setAppState('active');
+
+  setOnline(online) {
+    this.online = online;
+    [...this.watchers].forEach(listener => listener(online));
     return pass();
+  }
+
+  /** Goes through a tunnel. */
+  reconnect = () => this.setOnline(false).then(() => this.setOnline(true));
+
+  /** Moves the clock and the timers on together. */
+  wait(ms) {
+    this.now += ms;
+    return pass(ms);
   }
 
   /** Starts the app afresh, with the real file adapter and the real clients, as far as its first screen. */
@@ -78,6 +94,10 @@ export class NetworkedPhone {
     this.watchers.clear();
     jest.doMock('react-native-fs', () => nativeFs(this));
     jest.doMock('../../generated/dataset.json', () => ({ ...datasetFile, version: this.bundled }));
+    jest.doMock('../../src/components/common', () => ({
+      ...jest.requireActual('../../src/components/common'),
+      showToast: ({ text }) => this.toasts.push(text),
+    }));
     const { AppState, Image } = require('react-native');
     AppState.addEventListener = (_, listener) => (this.onAppState = listener);
     Image.getSize = (_, found) => found(this.mapWidth ?? 4000, 2000);
@@ -85,7 +105,7 @@ export class NetworkedPhone {
     const host = require('../../src/services/datasetHost').createDatasetHost('https://host.test/data/');
     require('../../src/services').provideServices({
       now: () => this.now,
-      device: { appVersion: '1.0.0', locale: () => 'en' },
+      device: { appVersion: this.appVersion, locale: () => 'en' },
       storage: {
         read: async key => this.records.get(key) ?? null,
         write: (key, text) => this.write(key, text),
@@ -93,7 +113,7 @@ export class NetworkedPhone {
       files: require('../../src/platform/files').files,
       connectivity: {
         isOnline: async () => this.online,
-        onReturn: listener => {
+        onChange: listener => {
           this.watchers.add(listener);
           return () => this.watchers.delete(listener);
         },
@@ -108,15 +128,21 @@ export class NetworkedPhone {
     const start = require('../../src/app/start');
     const { useDataset } = require('../../src/store/useDataset');
     const { checkForUpdates } = require('../../src/features/updates/check');
+    const { clearMap, downloadMap } = require('../../src/features/map/download');
     await start.restoreState();
     await pass();
     return {
       ...start,
+      ...require('../../src/features/feedback/actions'),
       ...require('../../src/features/feedback/outbox'),
       ...require('../../src/features/map/cache'),
       ...require('../../src/features/saved/useBookmarks'),
       ...require('../../src/store/useSettings'),
+      ...require('../../src/features/updates/freshness'),
+      ...require('../../src/features/updates/meta'),
       dataset: useDataset.getState,
+      clearMap,
+      askForMap: () => downloadMap(host),
       check: () => checkForUpdates(host),
     };
   }

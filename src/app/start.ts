@@ -1,13 +1,15 @@
 import { AppState } from 'react-native';
+import { showToast } from '../components/common';
 import { sendQueued } from '../features/feedback';
 import { syncMap, useStoredMap } from '../features/map';
-import { checkIfDue, openInstalled, useDatasetMeta } from '../features/updates';
+import { checkIfDue, openInstalled, useDatasetMeta, useDownloadLost } from '../features/updates';
 import { i18n } from '../i18n';
 import { services } from '../services';
 import { discardLeftovers } from '../services/downloads';
 import { loadRecords } from '../store/storedStore';
 import { restorePlanForm } from '../store/usePlanForm';
 import { languageInUse, useSettings, type Settings } from '../store/useSettings';
+import './records';
 
 function applyLanguage(settings: Settings) {
   const language = languageInUse(settings);
@@ -44,10 +46,11 @@ export const syncWhileClosed = () => restoreState().then(syncInBackground);
 /** Does what needs the network now, and whenever there is a new chance to. Returns how to stop. */
 export function keepInSync(): () => void {
   const { background, connectivity } = services();
+  if (useDownloadLost.getState()) showToast({ text: i18n.t('updates.lost'), tone: 'error' });
   syncInFront();
   background.schedule(syncInBackground);
   const waking = AppState.addEventListener('change', state => state === 'active' && syncInFront());
-  const stopWatching = connectivity.onReturn(syncInFront);
+  const stopWatching = connectivity.onChange(online => online && syncInFront());
   return () => {
     waking.remove();
     stopWatching();

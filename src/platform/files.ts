@@ -1,6 +1,6 @@
 import RNFS from 'react-native-fs';
 import type { Files } from '../services/files';
-import { SILENCE_MS } from '../services/network';
+import { TIMEOUT_MS } from '../services/network';
 
 const PROGRESS_MS = 200;
 
@@ -20,8 +20,8 @@ export const files: Files = {
       fromUrl: url,
       toFile: pathOf(name),
       // The defaults are 5 s and 15 s.
-      connectionTimeout: SILENCE_MS,
-      readTimeout: SILENCE_MS,
+      connectionTimeout: TIMEOUT_MS,
+      readTimeout: TIMEOUT_MS,
       progressInterval: PROGRESS_MS,
       // iOS reports no progress to a caller that has no `begin`.
       begin: () => onBytes(0),

@@ -1,6 +1,5 @@
 import uuid from 'react-native-uuid';
 import { services } from '.';
-import { SILENCE_MS } from './network';
 
 /** Starts the name of each file that this run of the app downloads, so that none lands on another. */
 const RUN = uuid.v4();
@@ -24,22 +23,24 @@ export async function isIntact(name: string, sha256: string): Promise<boolean> {
   return (await files.sha256Of(name).catch(() => undefined)) === sha256;
 }
 
-interface Request<T> {
+interface Transfer {
   url: string;
   maxBytes: number;
+  signal: AbortSignal;
   onBytes?(received: number): void;
-  /** Takes the new file, by its name. If this throws, the file is discarded. */
-  accept(name: string): Promise<T>;
 }
 
-/** Downloads to a new file. Rejects on silence, on any status but 200, and once `maxBytes` is passed. */
-export async function download<T>({ url, maxBytes, onBytes, accept }: Request<T>): Promise<T> {
-  const { files } = services();
+/**
+ * Downloads to a new file, and hands `accept` its name. Rejects when the signal aborts, on any status but
+ * 200, once `maxBytes` is passed, and if `accept` does. Then no file is left.
+ */
+export async function download<T>(request: Transfer, accept: (name: string) => Promise<T>): Promise<T> {
+  const { url, maxBytes } = request;
   const name = `${RUN}-${++count}-${url.split('/').pop()}`;
   try {
-    const status = await transfer(url, name, maxBytes, onBytes);
+    const status = await transfer(request, name);
     if (status !== 200) throw new Error(`${url} gave status ${status}.`);
-    if ((await files.sizeOf(name)) > maxBytes) throw tooLarge(url, maxBytes);
+    if ((await services().files.sizeOf(name)) > maxBytes) throw tooLarge(url, maxBytes);
     return await accept(name);
   } catch (error) {
     await discard(name);
@@ -49,24 +50,19 @@ export async function download<T>({ url, maxBytes, onBytes, accept }: Request<T>
 
 export const tooLarge = (url: string, maxBytes: number) => new Error(`${url} is over ${maxBytes} bytes.`);
 
-async function transfer(url: string, name: string, maxBytes: number, onBytes?: (received: number) => void) {
+async function transfer({ url, maxBytes, signal, onBytes }: Transfer, name: string) {
   let giveUp: ((reason: Error) => void) | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function listen() {
-    clearTimeout(timer);
-    timer = setTimeout(() => giveUp?.(new Error(`${url} fell silent.`)), SILENCE_MS);
-  }
-
   const job = await services().files.download(url, name, received => {
     if (!giveUp) return;
     if (received > maxBytes) return giveUp(tooLarge(url, maxBytes));
-    listen();
     onBytes?.(received);
   });
   try {
     return await new Promise<number>((resolve, reject) => {
       giveUp = reject;
-      listen();
+      const abandon = () => reject(new Error(`${url} was given up.`));
+      if (signal.aborted) abandon();
+      signal.addEventListener('abort', abandon);
       job.status.then(resolve, reject);
     });
   } catch (error) {
@@ -74,6 +70,5 @@ async function transfer(url: string, name: string, maxBytes: number, onBytes?: (
     throw error;
   } finally {
     giveUp = undefined;
-    clearTimeout(timer);
   }
 }

@@ -1,10 +1,10 @@
-/** How long a host may say nothing before the app gives up on it. */
-export const SILENCE_MS = 20_000;
+/** How long a host gets before the app gives up on it. */
+export const TIMEOUT_MS = 20_000;
 
 export interface Connectivity {
   isOnline(): Promise<boolean>;
-  /** Calls back each time the phone goes from offline to online. Returns how to stop. */
-  onReturn(listener: () => void): () => void;
+  /** Calls back each time the phone loses or regains its network. Returns how to stop. */
+  onChange(listener: (online: boolean) => void): () => void;
 }
 
 export interface Background {

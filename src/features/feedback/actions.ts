@@ -1,15 +1,21 @@
 import { showToast } from '../../components/common';
 import { i18n } from '../../i18n';
 import { services } from '../../services';
-import { sendQueued, useOutbox } from './outbox';
+import { changeItem, findItem } from './outbox';
+import { sendQueued } from './sending';
 
 /** Sends a stored item if it can go now, and tells the rider what became of it. */
 export async function sendAndTell(id: string) {
-  const { feedbackEndpoint, connectivity } = services();
-  if (!feedbackEndpoint) return showToast({ text: i18n.t('feedback.kept') });
-  if (!(await connectivity.isOnline())) return showToast({ text: i18n.t('feedback.queued') });
-  showToast({ text: i18n.t('feedback.sending') });
+  if (!services().feedbackEndpoint) return showToast({ text: i18n.t('feedback.kept') });
   await sendQueued();
-  const unsent = useOutbox.getState().items.some(item => item.id === id && item.status !== 'sent');
-  showToast(unsent ? { text: i18n.t('feedback.delayed'), tone: 'error' } : { text: i18n.t('feedback.sent') });
+  const item = findItem(id);
+  if (item?.status === 'sent') showToast({ text: i18n.t('feedback.sent') });
+  else if (item?.failures) showToast({ text: i18n.t('feedback.delayed'), tone: 'error' });
+  else if (item) showToast({ text: i18n.t('feedback.queued') });
+}
+
+/** At the rider's word an item waits no longer, and has all its tries again. */
+export async function sendNow(id: string) {
+  await changeItem(id, { status: 'queued', failures: 0, lastFailedAt: undefined });
+  await sendAndTell(id);
 }

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { keepIfRoom } from '../../store/keepIfRoom';
+import { storedStore } from '../../store/storedStore';
 
 export const FEEDBACK_TYPES = ['bug', 'suggestion', 'general'] as const;
 export const MESSAGE_MIN = 10;
@@ -12,3 +14,16 @@ export const draftSchema = v.object({
   contact: v.optional(v.pipe(v.string(), v.trim(), v.maxLength(CONTACT_LIMIT))),
 });
 export type Draft = Required<v.InferInput<typeof draftSchema>>;
+
+const BLANK: Draft = { type: 'general', message: '', contact: '' };
+
+/** What is in the form, as typed. It outlives a restart. */
+export const useDraft = storedStore<Draft>({
+  key: 'feedbackDraft',
+  version: 1,
+  schema: v.object({ type: draftSchema.entries.type, message: v.string(), contact: v.string() }),
+  initial: BLANK,
+});
+
+export const editDraft = (change: Partial<Draft>) => keepIfRoom(useDraft, change);
+export const clearDraft = () => editDraft(BLANK);

@@ -1,3 +1,4 @@
 export { FeedbackLink } from './components/FeedbackLink';
-export { sendQueued, useOutbox } from './outbox';
+export { useOutbox } from './outbox';
 export { FeedbackScreen } from './screens/FeedbackScreen';
+export { sendQueued } from './sending';

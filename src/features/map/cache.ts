@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 import { services } from '../../services';
 import { discard, isIntact } from '../../services/downloads';
+import { timestampSchema } from '../../services/waits';
+import { keepIfRoom } from '../../store/keepIfRoom';
 import { storedStore } from '../../store/storedStore';
 import { versionSchema } from '../../transit/dataset/format';
 
@@ -19,6 +21,8 @@ const recordSchema = v.object({
   map: v.optional(mapSchema),
   /** What the host had when last asked. */
   hostedVersion: v.optional(versionSchema),
+  /** When a download last used up its tries. */
+  failedAt: v.optional(timestampSchema),
   /** The rider removed the map, so it comes back only when they ask for it. */
   cleared: v.boolean(),
 });
@@ -33,8 +37,11 @@ export const useStoredMap = storedStore<v.InferOutput<typeof recordSchema>>({
 export interface MapCache {
   /** The stored map once its file is found whole, null if it is not, and unset until it is looked for. */
   cached?: (MapFile & { uri: string }) | null;
-  /** Kept apart from `cached`, because a stored map stays in use while another downloads or fails to. */
-  download: 'none' | 'downloading' | 'offline' | 'failed';
+  /**
+   * Kept apart from `cached`, because a stored map stays in use while another downloads or fails to.
+   * It is `retrying` from a failed try until a later one receives something.
+   */
+  download: 'none' | 'downloading' | 'retrying' | 'offline' | 'failed';
   percent: number;
 }
 
@@ -49,14 +56,20 @@ export async function findStoredMap(): Promise<void> {
   useMapCache.setState({ cached });
 }
 
-/** Switches to another map, or to none. The old file goes only once the record no longer names it. */
-export async function storeMap(map: MapFile | undefined) {
+/** Switches to another map. The old file goes only once the record no longer names it. */
+export async function storeMap(map: MapFile) {
   const replaced = useStoredMap.getState().map;
-  await useStoredMap.commit(() => ({ map, cleared: !map }));
+  await useStoredMap.commit(() => ({ map, failedAt: undefined }));
   await findStoredMap();
   if (replaced) await discard(replaced.localPath);
 }
 
-export const clearMap = () => storeMap(undefined).then(() => useMapCache.setState({ download: 'none' }));
+/** The file goes first, since a full disk may have no room for the record until it has. */
+export async function removeMap() {
+  const { map } = useStoredMap.getState();
+  if (map) await discard(map.localPath);
+  await keepIfRoom(useStoredMap, { map: undefined, cleared: true });
+  useMapCache.setState({ cached: null, download: 'none' });
+}
 
-export const noteHostedMap = (hostedVersion: string) => useStoredMap.commit(() => ({ hostedVersion }));
+export const noteHostedMap = (hostedVersion: string) => keepIfRoom(useStoredMap, { hostedVersion });

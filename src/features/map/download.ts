@@ -1,57 +1,78 @@
-import { Image } from 'react-native';
-import { services } from '../../services';
+import { services, timestamp } from '../../services';
+import { attempt } from '../../services/attempt';
 import type { DatasetHost } from '../../services/datasetHost';
-import { oneAtATime } from '../../services/oneAtATime';
-import { mapFileName } from '../../transit/dataset/manifest';
-import { isNewer } from '../../transit/dataset/version';
-import { findStoredMap, noteHostedMap, storeMap, useMapCache, useStoredMap, type MapCache } from './cache';
+import { DAY_MS, waitLeft } from '../../services/waits';
+import { keepIfRoom } from '../../store/keepIfRoom';
+import { findStoredMap, removeMap, useMapCache, useStoredMap } from './cache';
+import { fetchMap } from './fetchMap';
 
 const RETRY_AFTER_MS = [2000, 4000, 8000];
-/** A cheap phone cannot draw a larger image. */
-const MAX_SIDE_PX = 4096;
 
-const measure = (uri: string) =>
-  new Promise<number[]>((resolve, reject) => Image.getSize(uri, (...sides) => resolve(sides), reject));
+type Ending = 'downloaded' | 'offline' | 'failed' | 'cancelled';
 
-async function fetchMap(host: DatasetHost) {
-  const { map } = await host.manifest();
-  const { version, sha256, fileSize } = map;
-  await noteHostedMap(version);
+/** The download under way. */
+let current: { ending: Promise<Ending>; canceller: AbortController } | undefined;
 
-  async function install(localPath: string) {
-    const [width, height] = await measure(await services().files.uriOf(localPath));
-    if (Math.max(width, height) > MAX_SIDE_PX) throw new Error(`The map is over ${MAX_SIDE_PX} px a side.`);
-    await storeMap({ localPath, bytes: fileSize, version, sha256, aspect: width / height });
+const pause = (ms: number, cancelled: AbortSignal) =>
+  new Promise(resolve => {
+    setTimeout(resolve, ms);
+    cancelled.addEventListener('abort', resolve);
+  });
+
+async function fetchWithRetries(
+  host: DatasetHost,
+  cancelled: AbortSignal,
+  waits = RETRY_AFTER_MS,
+): Promise<Ending> {
+  const ending = await attempt(deadline => {
+    const isFirstTry = waits === RETRY_AFTER_MS;
+    useMapCache.setState({ download: isFirstTry ? 'downloading' : 'retrying', percent: 0 });
+    return fetchMap(host, deadline);
+  }, cancelled);
+  if (cancelled.aborted) return 'cancelled';
+  if (ending === 'failed' && waits.length > 0) {
+    useMapCache.setState({ download: 'retrying' });
+    await pause(waits[0], cancelled);
+    return fetchWithRetries(host, cancelled, waits.slice(1));
   }
-  await host.fetchFile(mapFileName(version), map, install, share =>
-    useMapCache.setState({ percent: Math.floor(100 * share) }),
-  );
+  if (ending === 'failed') keepIfRoom(useStoredMap, { failedAt: timestamp() });
+  useMapCache.setState({ download: ending === 'downloaded' ? 'none' : ending });
+  return ending;
 }
 
-async function fetchWithRetries(host: DatasetHost, waits = RETRY_AFTER_MS): Promise<MapCache['download']> {
-  if (!(await services().connectivity.isOnline())) return 'offline';
-  useMapCache.setState({ download: 'downloading', percent: 0 });
-  try {
-    await fetchMap(host);
-    return 'none';
-  } catch {
-    if (waits.length === 0) return 'failed';
-    await new Promise(resolve => setTimeout(resolve, waits[0]));
-    return fetchWithRetries(host, waits.slice(1));
-  }
+async function cancelDownload() {
+  current?.canceller.abort();
+  await current?.ending;
 }
 
-/** Downloads the host's map, whatever is stored. `useMapCache` tells how it went. */
-export const downloadMap = oneAtATime(async () => {
-  const { datasetHost } = services();
-  if (datasetHost) useMapCache.setState({ download: await fetchWithRetries(datasetHost) });
-});
+/** Downloads the host's map at once, whatever is stored or under way. `useMapCache` tells how it is going. */
+export function downloadMap(host: DatasetHost): Promise<Ending> {
+  const canceller = new AbortController();
+  async function run() {
+    await cancelDownload();
+    if (useStoredMap.getState().cleared) await keepIfRoom(useStoredMap, { cleared: false });
+    const ending = await fetchWithRetries(host, canceller.signal);
+    if (current?.canceller === canceller) current = undefined;
+    return ending;
+  }
+  current = { ending: run(), canceller };
+  return current.ending;
+}
 
-/** Downloads the map if it is missing, or if the host is known to have a newer one. */
+export const clearMap = () => cancelDownload().then(removeMap);
+
+function isWanted(evenIfCleared: boolean): boolean {
+  const { cached, download } = useMapCache.getState();
+  const { hostedVersion, failedAt, cleared } = useStoredMap.getState();
+  if (!cached) return evenIfCleared || !cleared;
+  const waitsForNetwork = download === 'offline';
+  // The stored map will do, so a new one that fails is not worth the rider's data at each reconnection.
+  return waitsForNetwork || (hostedVersion !== cached.version && waitLeft(failedAt, DAY_MS) === 0);
+}
+
+/** Downloads the map if it is missing, or if the host is known to have another. */
 export async function syncMap({ evenIfCleared = false } = {}) {
   await findStoredMap();
-  const { cached } = useMapCache.getState();
-  const { hostedVersion, cleared } = useStoredMap.getState();
-  const wanted = cached ? hostedVersion && isNewer(hostedVersion, cached.version) : evenIfCleared || !cleared;
-  if (wanted) await downloadMap();
+  const { datasetHost } = services();
+  if (datasetHost && isWanted(evenIfCleared)) await (current?.ending ?? downloadMap(datasetHost));
 }

@@ -1,69 +1,58 @@
-import { create } from 'zustand';
-import { showToast } from '../../components/common';
-import { i18n } from '../../i18n';
 import { services, timestamp } from '../../services';
+import { attempt } from '../../services/attempt';
 import type { DatasetHost } from '../../services/datasetHost';
 import { oneAtATime } from '../../services/oneAtATime';
+import { keepIfRoom } from '../../store/keepIfRoom';
 import { useDataset } from '../../store/useDataset';
+import { currentMinute } from '../../store/useNow';
 import { useSettings } from '../../store/useSettings';
-import { NewerFormatError } from '../../transit/dataset/check';
-import { shortVersion } from '../../transit/dataset/version';
+import { dayOf } from '../../transit/clock';
+import { FORMAT } from '../../transit/dataset/format';
 import { noteHostedMap, syncMap } from '../map';
-import { install, isUpgrade, useDatasetMeta } from './install';
+import { isCheckDue, noteFailure } from './due';
+import { staleSince } from './freshness';
+import { dropUnusedDownload, install } from './install';
+import { useDatasetMeta } from './meta';
+import { succeeded, tellOutcome, useChecks, type Outcome } from './outcome';
+import { isUpgrade } from './ranking';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-
-export type Outcome = 'current' | 'updated' | 'offline' | 'failed' | 'needsApp';
-
-/** How the latest check of this run stands. */
-export const useCheck = create<{ status?: 'checking' | Outcome }>(() => ({}));
-
-async function check(host: DatasetHost): Promise<Outcome> {
-  if (!(await services().connectivity.isOnline())) return 'offline';
-  const manifest = await host.manifest();
+async function check(host: DatasetHost, signal: AbortSignal): Promise<Outcome> {
+  const manifest = await host.manifest(signal);
+  const { version, format, confirmedOn } = manifest;
   await noteHostedMap(manifest.map.version);
-  if (isUpgrade(manifest)) {
-    await install(host, manifest);
-    return 'updated';
-  }
-  await useDatasetMeta.commit(() => ({ lastCheckedAt: timestamp() }));
-  return 'current';
+  const upgrade = isUpgrade(manifest);
+  if (upgrade && format !== FORMAT) return format > FORMAT ? 'needsApp' : 'hostBehind';
+  if (upgrade) await install(host, manifest, signal);
+
+  await keepIfRoom(useDatasetMeta, {
+    lastCheckedAt: timestamp(),
+    hosted: { version, confirmedOn },
+    failures: undefined,
+  });
+  await dropUnusedDownload();
+  if (upgrade) return 'updated';
+  const stale = staleSince(useDataset.getState(), useDatasetMeta.getState(), dayOf(currentMinute()));
+  return stale === undefined ? 'current' : 'unconfirmed';
 }
 
+/** The manifest and the dataset share one deadline. */
 export const checkForUpdates = oneAtATime(async (host: DatasetHost): Promise<Outcome> => {
-  useCheck.setState({ status: 'checking' });
-  const status = await check(host).catch((error): Outcome =>
-    error instanceof NewerFormatError ? 'needsApp' : 'failed',
-  );
-  useCheck.setState({ status });
+  useChecks.setState({ checking: true });
+  const outcome = await attempt(({ signal }) => check(host, signal));
+  if (!succeeded(outcome) && outcome !== 'offline') await noteFailure();
+  useChecks.setState({ checking: false, latest: { outcome, at: currentMinute() } });
   syncMap();
-  return status;
+  return outcome;
 });
-
-export const succeeded = (outcome: Outcome) => outcome === 'current' || outcome === 'updated';
-
-export function outcomeText(outcome: Outcome): string {
-  const version = shortVersion(useDataset.getState().version);
-  const text = i18n.t(`updates.${outcome}`, { version });
-  return succeeded(outcome) ? text : `${i18n.t('updates.kept', { version })}. ${text}`;
-}
-
-function isDue(): boolean {
-  const { installed, lastCheckedAt } = useDatasetMeta.getState();
-  // A newer download that is not in use was found damaged.
-  if (!lastCheckedAt || (installed && isUpgrade(installed))) return true;
-  const elapsed = services().now() - Date.parse(lastCheckedAt);
-  // Below zero, the clock was wrong then or is wrong now.
-  return elapsed >= WEEK_MS || elapsed < 0;
-}
 
 /** The weekly check. It interrupts the rider only with news: a failure waits in Settings. */
 export async function checkIfDue() {
   const { datasetHost, connectivity } = services();
-  const wanted = useSettings.getState().autoUpdate && useCheck.getState().status !== 'needsApp';
-  if (!datasetHost || !wanted || !isDue() || !(await connectivity.isOnline())) return;
+  if (!datasetHost || !(await connectivity.isOnline())) return;
+  const { checking, latest } = useChecks.getState();
+  if (latest?.outcome === 'offline') useChecks.setState({ latest: undefined });
+  if (!useSettings.getState().autoUpdate || !isCheckDue()) return;
   const outcome = await checkForUpdates(datasetHost);
-  if (outcome === 'updated' || outcome === 'needsApp') {
-    showToast({ text: outcomeText(outcome), tone: succeeded(outcome) ? 'good' : 'error' });
-  }
+  // Whoever started a check tells how it ended.
+  if (!checking && (outcome === 'updated' || outcome === 'needsApp')) tellOutcome(outcome);
 }

@@ -1,3 +1,5 @@
 export { checkIfDue } from './check';
 export { DataCard } from './components/DataCard';
-export { openInstalled, useDatasetMeta } from './install';
+export { FreshnessNotice } from './components/FreshnessNotice';
+export { openInstalled, useDownloadLost } from './install';
+export { useDatasetMeta } from './meta';

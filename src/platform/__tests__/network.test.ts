@@ -13,20 +13,28 @@ const { createConnectivity } = require('../connectivity');
 const settled = () => new Promise(resolve => setTimeout(resolve));
 beforeEach(() => jest.clearAllMocks());
 
-test('connectivity tells of a return alone, and tests no address', async () => {
+const change = state => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+
+test('connectivity tells of a loss and a return alone, and tests no address', async () => {
   globalThis.fetch = jest.fn();
   const connectivity = createConnectivity();
-  const returned = jest.fn();
-  const change = state => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
-  connectivity.onReturn(returned);
+  const changed = jest.fn();
+  connectivity.onChange(changed);
   expect(await connectivity.isOnline()).toBe(true);
   await settled();
   change({ type: 'none', isConnected: false });
   expect(await connectivity.isOnline()).toBe(false);
   change({ type: 'cellular', isConnected: true });
   change(wifi);
-  expect(returned).toHaveBeenCalledTimes(1);
+  expect(changed.mock.calls).toEqual([[false], [true]]);
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test('a network that the phone has not identified yet counts as online', async () => {
+  const connectivity = createConnectivity();
+  await connectivity.isOnline();
+  change({ type: 'unknown', isConnected: false });
+  expect(await connectivity.isOnline()).toBe(true);
 });
 
 test('a background task is finished when it ends, or when its time runs out', async () => {

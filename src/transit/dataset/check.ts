@@ -1,19 +1,12 @@
 import * as v from 'valibot';
-import { datasetSchema, FORMAT, type DatasetFile } from './format';
+import { datasetSchema, type DatasetFile } from './format';
 import { faultOf } from './integrity';
 
-/** The file may be sound, but only a later version of the app can read it. */
-export class NewerFormatError extends Error {}
-
-const newerFormat = v.object({ format: v.pipe(v.number(), v.gtValue(FORMAT)) });
+/** The largest file that the app takes, about 20 times today's. Checking one needs many times its size in memory. */
+export const MAX_DATASET_BYTES = 2 * 1024 * 1024;
 
 /** Returns a file that is safe to plan on, or throws the reason that it is not. */
 export function checkDataset(content: unknown): DatasetFile {
-  if (v.is(newerFormat, content)) {
-    throw new NewerFormatError(
-      `The dataset has format ${content.format}, and this app reads format ${FORMAT}.`,
-    );
-  }
   const result = v.safeParse(datasetSchema, content, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;

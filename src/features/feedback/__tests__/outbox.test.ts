@@ -6,8 +6,10 @@ jest.useFakeTimers();
 const endpoint = jest.fn();
 globalThis.fetch = (...request) => endpoint(...request);
 
+const MINUTE_MS = 60_000;
 const draft = (message = 'The lift is out.') => ({ type: 'bug', message, contact: ' ' });
-const answering = status => endpoint.mockResolvedValue({ status, ok: status < 300 });
+const answering = (status, url = 'https://feedback.test/') =>
+  endpoint.mockResolvedValue({ status, url, ok: status < 300 });
 const hanging = () =>
   endpoint.mockImplementation(
     (_, { signal }) => new Promise((__, reject) => signal.addEventListener('abort', reject)),
@@ -56,7 +58,7 @@ test('one written meanwhile goes in the same round, though the first fails', asy
 test('being offline is not a failure, nor is going offline mid-send', async () => {
   hanging();
   await phone.foreground();
-  phone.online = false;
+  await phone.setOnline(false);
   await pass(20_000);
   for (let i = 0; i < 6; i++) await phone.foreground();
   expect(items()).toMatchObject([{ status: 'queued', failures: 0 }]);
@@ -68,21 +70,62 @@ test('a send that a short loss of the network broke is made again, and is not a 
   await phone.foreground();
   answering(200);
   await phone.reconnect();
-  expect(endpoint).toHaveBeenCalledTimes(1);
-  await pass(20_000);
   expect(items()).toMatchObject([{ status: 'sent', failures: 0 }]);
 });
 
-test('the fifth failure, counted across restarts, marks it failed until the rider retries', async () => {
+test('neither a flickering signal, a launch nor a new message costs a waiting item a try', async () => {
   answering(500);
-  const statuses = [];
-  for (let launch = 0; launch < 6; launch++) {
+  for (let tunnel = 0; tunnel < 6; tunnel++) await phone.reconnect();
+  app = await phone.open();
+  await app.sendAndTell(await app.enqueue(draft('So is the escalator.')));
+  expect(items()).toMatchObject([{ failures: 1 }, { failures: 1 }]);
+});
+
+test('tries are spaced, and the rider is told when the fifth fails', async () => {
+  answering(500);
+  await phone.foreground();
+  const tries = [];
+  for (const minutes of [1, 15, 120, 720]) {
+    await phone.wait(minutes * MINUTE_MS - 1);
     app = await phone.open();
-    statuses.push(items()[0].status);
+    tries.push(posted().length);
+    expect(phone.toasts).toEqual([]);
+    await phone.wait(1);
   }
-  expect(statuses).toEqual(['queued', 'queued', 'queued', 'queued', 'failed', 'failed']);
-  expect(endpoint).toHaveBeenCalledTimes(5);
-  await app.requeue(items()[0].id);
+  expect(tries).toEqual([1, 2, 3, 4]);
+  expect(phone.toasts).toEqual([expect.stringContaining('could not be sent')]);
+
+  await phone.wait(10_000 * MINUTE_MS);
+  app = await phone.open();
+  expect([items()[0].status, posted().length]).toEqual(['failed', 5]);
+  await app.sendNow(items()[0].id);
+  expect(items()).toMatchObject([{ status: 'queued', failures: 1 }]);
+});
+
+test('the last try waits until the app is in front', async () => {
+  answering(500);
+  await app.changeItem(items()[0].id, { failures: 4 });
+  await phone.setAppState('background');
+  await phone.reconnect();
+  expect(posted()).toEqual([]);
+  await phone.foreground();
+  expect(items()).toMatchObject([{ status: 'failed' }]);
+});
+
+test('a waiting item can be sent now, or deleted', async () => {
+  await app.enqueue(draft('So is the escalator.'));
+  answering(500);
+  await phone.foreground();
+  answering(200);
+  await app.deleteItem(items()[1].id);
+  await app.sendNow(items()[0].id);
+  expect(items()).toMatchObject([{ message: 'So is the escalator.', status: 'sent' }]);
+  await phone.wait(MINUTE_MS);
+  expect(posted()).toHaveLength(3);
+});
+
+test('a post that is redirected to a page that answers 200 is not sent', async () => {
+  answering(200, 'https://wifi.test/login');
   await phone.foreground();
   expect(items()).toMatchObject([{ status: 'queued', failures: 1 }]);
 });

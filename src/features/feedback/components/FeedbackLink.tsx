@@ -2,13 +2,15 @@ import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
 import { useTranslation } from 'react-i18next';
 import { Badge, LinkCard, Row } from '../../../components/ui';
 import { useOutbox } from '../outbox';
+import { useShownStatus } from '../sending';
 import { STATUS_TONES } from './OutboxCard';
 
 export function FeedbackLink({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
   const { items } = useOutbox();
-  const unsent = (['queued', 'failed'] as const)
-    .map(status => ({ status, count: items.filter(item => item.status === status).length }))
+  const statusOf = useShownStatus();
+  const unsent = (['sending', 'queued', 'failed'] as const)
+    .map(status => ({ status, count: items.filter(item => statusOf(item) === status).length }))
     .filter(({ count }) => count > 0);
 
   return (

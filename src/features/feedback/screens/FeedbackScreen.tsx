@@ -8,27 +8,29 @@ import { Dialog } from '../../../components/modals';
 import { Text } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { services } from '../../../services';
+import { troubleOf } from '../../../store/storedStore';
 import { sendAndTell } from '../actions';
-import { draftSchema, type Draft } from '../draft';
+import { clearDraft, draftSchema, editDraft, useDraft, type Draft } from '../draft';
 import { enqueue, useOutbox } from '../outbox';
 import { FeedbackView, type Stage } from './FeedbackScreen.view';
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
   const { t } = useTranslation();
   const { items } = useOutbox();
-  const [draft, setDraft] = useState<Draft>({ type: 'general', message: '', contact: '' });
+  const draft = useDraft();
   const [stage, setStage] = useState<Stage>('writing');
 
   const typed = (draft.message + draft.contact).trim() !== '';
   usePreventRemove(typed && stage !== 'done', () => setStage('leaving'));
   useEffect(() => {
-    if (stage === 'done') navigation.goBack();
+    if (stage !== 'done') return;
+    clearDraft();
+    navigation.goBack();
   }, [stage, navigation]);
 
   function edit(change: Partial<Draft>) {
-    const edited = { ...draft, ...change };
-    setDraft(edited);
-    if (stage === 'tooShort' && v.is(draftSchema, edited)) setStage('writing');
+    editDraft(change);
+    if (stage === 'tooShort' && v.is(draftSchema, useDraft.getState())) setStage('writing');
   }
 
   function send() {
@@ -40,7 +42,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
         setStage('done');
         sendAndTell(id);
       },
-      () => setStage('notSaved'),
+      error => setStage(troubleOf(error)),
     );
   }
 

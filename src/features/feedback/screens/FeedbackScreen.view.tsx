@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Page } from '../../../components/common';
 import { Button, Card, Choices, Field, Notice, Text } from '../../../components/ui';
+import type { StorageTrouble } from '../../../store/storedStore';
 import { space } from '../../../theme';
 import { OutboxCard } from '../components/OutboxCard';
 import { CONTACT_LIMIT, FEEDBACK_TYPES, MESSAGE_LIMIT, MESSAGE_MIN, type Draft } from '../draft';
 import type { FeedbackItem } from '../outbox';
 
-export type Stage = 'writing' | 'tooShort' | 'saving' | 'notSaved' | 'leaving' | 'done';
+export type Stage = 'writing' | 'tooShort' | 'saving' | StorageTrouble | 'leaving' | 'done';
 
 interface Props {
   draft: Draft;
@@ -54,7 +55,9 @@ export function FeedbackView({ draft, stage, items, hasAddress, onEdit, onSend }
             onChangeText={contact => onEdit({ contact })}
           />
         </Card>
-        {stage === 'notSaved' && <Notice tone="error" text={t('common.notSaved')} />}
+        {(stage === 'notSaved' || stage === 'fromNewerApp') && (
+          <Notice tone="error" text={t(`common.${stage}`)} />
+        )}
         <Button
           label={t('feedback.send')}
           disabled={stage === 'saving' || stage === 'done'}

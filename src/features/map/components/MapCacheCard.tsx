@@ -1,47 +1,67 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { showToast } from '../../../components/common';
+import { Dialog } from '../../../components/modals';
 import { Button, Card, Notice, Row, Text } from '../../../components/ui';
 import { services } from '../../../services';
-import { clearMap, useMapCache } from '../cache';
-import { downloadMap } from '../download';
+import type { DatasetHost } from '../../../services/datasetHost';
+import { useMapCache } from '../cache';
+import { clearMap, downloadMap } from '../download';
 import { DownloadProgress } from './DownloadProgress';
 
+/** Its two buttons keep their places: what a download changes lies below them. */
 export function MapCacheCard() {
   const { t } = useTranslation();
   const { cached, download } = useMapCache();
-  const hasHost = services().datasetHost !== undefined;
+  const { datasetHost } = services();
+  const [askingToClear, setAskingToClear] = useState(false);
+  // Beside a stored map, a failure is told once, as it happens.
+  const trouble = download === 'offline' || download === 'retrying' || (download === 'failed' && !cached);
 
-  async function fetchAgain() {
-    await downloadMap();
-    if (useMapCache.getState().download === 'none') showToast({ text: t('map.downloaded') });
+  async function fetchAgain(host: DatasetHost) {
+    const ending = await downloadMap(host);
+    if (ending === 'downloaded') showToast({ text: t('map.downloaded') });
+    if (ending === 'failed' && cached) showToast({ text: t('map.reason.failed'), tone: 'error' });
   }
-  const clear = () =>
-    clearMap().then(
-      () => showToast({ text: t('map.cleared') }),
-      () => showToast({ text: t('common.notSaved'), tone: 'error' }),
-    );
+  async function clear() {
+    setAskingToClear(false);
+    await clearMap();
+    showToast({ text: t('map.cleared') });
+  }
 
   return (
     <Card title={t('map.section')}>
       <Text type="value">
         {cached ? t('map.size', { kilobytes: Math.ceil(cached.bytes / 1024) }) : t('map.notStored')}
       </Text>
-      {!hasHost && <Notice tone="neutral" text={t('map.reason.noAddress')} />}
-      {(download === 'offline' || download === 'failed') && <Notice text={t(`map.reason.${download}`)} />}
+      <Row wrap>
+        <Button
+          look="tinted"
+          label={t(cached ? 'map.redownload' : 'map.download')}
+          disabled={!datasetHost || download === 'downloading'}
+          style={styles.share}
+          onPress={datasetHost && (() => fetchAgain(datasetHost))}
+        />
+        <Button
+          look="tinted"
+          label={t('map.clear')}
+          disabled={!cached}
+          style={styles.share}
+          onPress={() => setAskingToClear(true)}
+        />
+      </Row>
+      {!datasetHost && <Notice tone="neutral" text={t('map.reason.noAddress')} />}
+      {trouble && <Notice text={t(`map.reason.${download}`)} />}
       {download === 'downloading' && <DownloadProgress />}
-      {download !== 'downloading' && (hasHost || cached) && (
-        <Row wrap>
-          {hasHost && (
-            <Button
-              look="tinted"
-              label={t(cached ? 'map.redownload' : 'map.download')}
-              style={styles.share}
-              onPress={fetchAgain}
-            />
-          )}
-          {cached && <Button look="tinted" label={t('map.clear')} style={styles.share} onPress={clear} />}
-        </Row>
+      {askingToClear && (
+        <Dialog
+          title={t('map.clearTitle')}
+          confirm={{ label: t('map.confirmClear'), onPress: clear }}
+          dismiss={{ label: t('common.cancel'), onPress: () => setAskingToClear(false) }}
+        >
+          <Text ink="label">{t('map.clearText')}</Text>
+        </Dialog>
       )}
     </Card>
   );

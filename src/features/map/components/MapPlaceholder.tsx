@@ -10,29 +10,30 @@ import { DownloadProgress } from './DownloadProgress';
 export function MapPlaceholder() {
   const { t } = useTranslation();
   const download = useMapCache(cache => cache.download);
-  const reason = services().datasetHost ? download : 'noAddress';
+  const { datasetHost } = services();
+  const downloading = download === 'downloading';
 
-  async function retry() {
-    await downloadMap();
-    // Nothing else on the screen would answer the tap.
-    if (useMapCache.getState().download === 'offline') {
-      showToast({ text: t('map.stillOffline'), tone: 'error' });
-    }
-  }
-  const action = { label: t(reason === 'none' ? 'map.download' : 'map.retry'), onPress: retry };
+  const action = datasetHost && {
+    label: t(download === 'none' ? 'map.download' : 'map.retry'),
+    async onPress() {
+      const stillOffline = (await downloadMap(datasetHost)) === 'offline' && download === 'offline';
+      // Nothing else on the screen would answer the tap.
+      if (stillOffline) showToast({ text: t('map.stillOffline'), tone: 'error' });
+    },
+  };
 
   return (
     <Page>
-      {reason === 'downloading' && (
+      {downloading && (
         <Card>
           <DownloadProgress />
         </Card>
       )}
       <EmptyState
         glyph={faMap}
-        title={t(reason === 'downloading' ? 'map.coming' : 'map.missing')}
-        text={t(`map.reason.${reason}`)}
-        action={reason === 'downloading' || reason === 'noAddress' ? undefined : action}
+        title={t(downloading ? 'map.coming' : 'map.missing')}
+        text={t(`map.reason.${datasetHost ? download : 'noAddress'}`)}
+        action={downloading ? undefined : action}
       />
     </Page>
   );

@@ -1,4 +1,5 @@
-import { BUNDLED, datasetFile, NetworkedPhone, pass } from '../../../../dev/testing/networkedPhone';
+import { BUNDLED, bytesOf, datasetFile, NetworkedPhone, pass } from '../../../../dev/testing/networkedPhone';
+import { describeFile } from '../../../../pipeline/publish/hostedFile';
 
 jest.useFakeTimers();
 
@@ -63,11 +64,29 @@ describe('at launch', () => {
       'changed but still JSON',
       (disk, path) => disk.set(path, Buffer.from(String(disk.get(path)).replace('Bogor', 'Bogus'))),
     ],
-  ])('a download that is %s gives way to the bundled dataset, and is fetched again', async (_, damage) => {
+  ])(
+    'a download that is %s gives way to the bundled dataset with a word, and is fetched again',
+    async (_, damage) => {
+      const { phone } = await usedPhone();
+      damage(phone.disk, phone.files('dataset')[0]);
+      expect((await phone.launch()).dataset().version).toBe(BUNDLED);
+      phone.toasts.length = 0;
+      expect((await phone.open()).dataset().version).toBe(OLD);
+      expect(phone.toasts).toEqual([
+        expect.stringContaining('damaged or missing'),
+        `Timetable updated to version ${OLD}`,
+      ]);
+    },
+  );
+
+  test('a damaged download that the host has withdrawn is forgotten after one check', async () => {
     const { phone } = await usedPhone();
-    damage(phone.disk, phone.files('dataset')[0]);
-    expect((await phone.launch()).dataset().version).toBe(BUNDLED);
-    expect((await phone.open()).dataset().version).toBe(OLD);
+    phone.disk.set(phone.files('dataset')[0], Buffer.from('damaged'));
+    phone.publish(BUNDLED);
+    await phone.open();
+    phone.requests.length = phone.toasts.length = 0;
+    await phone.open();
+    expect([phone.requests, phone.toasts, phone.files('dataset')]).toEqual([[], [], []]);
   });
 
   test('a newer bundled dataset wins over the download', async () => {
@@ -91,5 +110,32 @@ describe('at launch', () => {
     expect((await phone.launch()).dataset().version).toBe(BUNDLED);
     locked.mockRestore();
     expect((await phone.launch()).dataset().version).toBe(OLD);
+  });
+});
+
+describe('a download of format 1, as the first release left it an hour ago,', () => {
+  const dataset = bytesOf({ ...datasetFile, version: OLD, format: 1 });
+  let phone;
+  beforeEach(() => {
+    const at = '2027-01-11T23:00:00.000Z';
+    const localPath = `25bc969c-2-dataset-${OLD}.json`;
+    const installed = { ...describeFile(OLD, dataset), publishedAt: at, installedAt: at, localPath };
+    phone = new NetworkedPhone();
+    phone.disk.set(`/documents/downloads/${localPath}`, dataset);
+    phone.records.set('dataset', JSON.stringify({ version: 1, data: { installed, lastCheckedAt: at } }));
+  });
+
+  test('gives way to the bundled dataset, and makes a check due', async () => {
+    phone.publish(NEW);
+    expect((await phone.launch()).dataset().version).toBe(BUNDLED);
+    expect((await phone.open()).dataset().version).toBe(NEW);
+    expect(phone.files('dataset')).toEqual([expect.stringContaining(NEW)]);
+  });
+
+  test('is not fetched again from a host whose manifest names no format, nor called damaged', async () => {
+    phone.publish(OLD, { dataset, format: undefined });
+    const app = await phone.open();
+    expect(await app.check()).toBe('hostBehind');
+    expect([app.dataset().version, phone.asked('dataset'), phone.toasts]).toEqual([BUNDLED, 0, []]);
   });
 });
