@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { paceTaps } from './touch';
 
 /** A Tuesday, before the morning peak. */
 export const TUESDAY = '2027-01-12T06:30';
@@ -22,6 +23,7 @@ export class App {
     await this.page.addInitScript(entries => {
       if (localStorage.length === 0) entries.forEach(([key, text]) => localStorage.setItem(key, text));
     }, seed);
+    await paceTaps(this.page);
     await this.page.goto('/');
     await expect(this.page.getByRole('tablist')).toBeVisible();
     if (conditions.online === false) await this.page.context().setOffline(true);

@@ -1,5 +1,7 @@
+export { ErrorBoundary } from './ErrorBoundary';
 export { LineChip, StationChips } from './LineChip';
 export { LongList } from './LongList';
 export { Page, StackScreen, TabScreen } from './Screen';
-export { showToast, Toasts } from './Toasts';
+export { Toasts } from './Toasts';
+export { showToast } from './useToasts';
 export { useWording, WordingProvider } from './useWording';

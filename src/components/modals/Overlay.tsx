@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { themedStyles } from '../../theme';
 import { KeyboardReady } from '../ui/Input';
+import { useTapGuard } from '../ui/useTapGuard';
 import { useWindowFocus } from './useWindowFocus';
 
 interface Props {
@@ -27,6 +28,7 @@ interface Props {
 export function Overlay({ title, onClose, presence, style, children }: Props) {
   const styles = useStyles();
   const { focused, onShow } = useWindowFocus();
+  const pressScrim = useTapGuard(onClose);
   const fading = useAnimatedStyle(() => ({ opacity: presence?.get() ?? 1 }));
   return (
     <Modal
@@ -41,7 +43,7 @@ export function Overlay({ title, onClose, presence, style, children }: Props) {
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fading]} />
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={pressScrim} />
           <KeyboardReady value={focused}>{children}</KeyboardReady>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

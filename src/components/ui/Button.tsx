@@ -17,6 +17,7 @@ export function Button({ label, look = 'filled', type, disabled, style, ...props
   const ink = disabled ? 'quiet' : activeInk;
   return (
     <Touch
+      purpose={label}
       disabled={disabled}
       style={[styles.button, styles[look], disabled && look !== 'link' && styles.disabled, style]}
       {...props}

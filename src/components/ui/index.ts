@@ -13,3 +13,5 @@ export { Notice, type Action } from './Notice';
 export { RadioTile } from './RadioTile';
 export { Text } from './Text';
 export { Touch } from './Touch';
+export { useAnnouncement } from './useAnnouncement';
+export { DOUBLE_TAP_MS } from './useTapGuard';
