@@ -1,21 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
-import { showToast, Toasts } from '../components/common';
+import { StatusBar } from 'react-native';
+import { ErrorBoundary, showToast, Toasts } from '../components/common';
 import { i18n } from '../i18n';
 import { RootNavigator } from '../navigation/RootNavigator';
-import { services } from '../services';
 import { useStorageTrouble } from '../store/storedStore';
-import { useSettings } from '../store/useSettings';
 import { ColoursContext, darkColours, lightColours } from '../theme';
+import { useDarkTheme } from './useDarkTheme';
 
 export function Shell() {
-  const system = useColorScheme();
-  const choice = useSettings(settings => settings.theme);
-  useEffect(() => {
-    services().device.applyTheme(choice);
-  }, [choice]);
-  const dark = (choice === 'system' ? system : choice) === 'dark';
+  const dark = useDarkTheme();
   const colours = dark ? darkColours : lightColours;
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colours.page } }),
@@ -32,9 +26,11 @@ export function Shell() {
   return (
     <ColoursContext value={colours}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-        <RootNavigator />
-      </NavigationContainer>
+      <ErrorBoundary>
+        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+          <RootNavigator />
+        </NavigationContainer>
+      </ErrorBoundary>
       <Toasts />
     </ColoursContext>
   );

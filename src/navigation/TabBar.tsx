@@ -3,8 +3,8 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useWording } from '../components/common';
 import { Icon, Text, Touch } from '../components/ui';
 import { size, space, themedStyles } from '../theme';
 import type { TabParams } from './types';
@@ -21,8 +21,16 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the library's bar, this one grows with the rider's text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
+
+  function press(index: number) {
+    const { key, name } = state.routes[index];
+    // The open tab's list listens for this, and returns to its top.
+    const { defaultPrevented } = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (index !== state.index && !defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
@@ -34,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role={TAB_ROLE}
             aria-selected={index === state.index}
             style={styles.tab}
-            onPress={() => index !== state.index && navigation.navigate(name)}
+            onPress={() => press(index)}
           >
             <Icon glyph={glyph} ink={ink} size={20} />
             <Text type="tab" ink={ink}>

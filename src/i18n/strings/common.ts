@@ -12,7 +12,6 @@ export const en = {
   fromNewerApp: 'Some saved data is from a newer Sambung. It is kept: update the app to use or change it.',
   crashTitle: 'This screen stopped working',
   crashText: 'Your saved routes and settings are safe.',
-  crashAction: 'Back to Plan',
 };
 
 export const id: typeof en = {
@@ -23,11 +22,10 @@ export const id: typeof en = {
   line: '{{system}} Lin {{name}}',
   towards: 'Arah {{station}}',
   trainNo: 'KA {{number}}',
-  estimated: 'Waktu ini hanya perkiraan (≈), bukan jadwal resmi operator. Periksa papan jadwal di stasiun.',
-  notSaved: 'Gagal menyimpan di ponsel. Kosongkan sebagian ruang, lalu coba lagi.',
-  unreadable: 'Sebagian data tersimpan tidak terbaca. Data itu tidak dihapus.',
+  estimated: 'Jam kereta ini hanya perkiraan (≈), bukan jadwal resmi. Cek papan jadwal di stasiun.',
+  notSaved: 'Gagal menyimpan. Kosongkan sebagian memori HP, lalu coba lagi.',
+  unreadable: 'Sebagian data tersimpan tidak bisa dibaca, tapi tidak dihapus.',
   fromNewerApp: 'Ada data dari Sambung versi lebih baru. Datanya aman. Perbarui aplikasi untuk memakainya.',
   crashTitle: 'Halaman ini bermasalah',
   crashText: 'Rute tersimpan dan pengaturan Anda tetap aman.',
-  crashAction: 'Kembali ke awal',
 };
