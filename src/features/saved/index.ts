@@ -1,3 +1,4 @@
 export { BookmarkToggle } from './components/BookmarkToggle';
+export { useOpenSaved } from './hooks/useOpenSaved';
 export { SavedScreen } from './screens/SavedScreen';
-export { useBookmarks } from './useBookmarks';
+export { goneStations, useBookmarks, type Bookmark } from './useBookmarks';

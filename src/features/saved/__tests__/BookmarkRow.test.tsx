@@ -5,7 +5,7 @@ import { BookmarkRow } from '../components/BookmarkRow';
 it('lets a screen reader rename and delete', () => {
   const handlers = { onOpen: jest.fn(), onRename: jest.fn(), onDelete: jest.fn() };
   const bookmark = { label: 'Work', originId: 'krl-boo', destinationId: 'krl-mri', modes: ['KRL'] };
-  renderPart(<BookmarkRow available bookmark={bookmark} {...handlers} />);
+  renderPart(<BookmarkRow bookmark={bookmark} {...handlers} />);
   const row = screen.getByRole('button');
   const act = label =>
     fireEvent(row, 'accessibilityAction', {

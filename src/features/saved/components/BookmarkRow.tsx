@@ -1,31 +1,35 @@
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
-import { useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useWording } from '../../../components/common';
 import { Badge, LinkCard, Row, Text } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
-import type { Bookmark } from '../useBookmarks';
+import { endsText } from '../label';
+import { goneStations, type Bookmark } from '../useBookmarks';
 import { SwipeAway } from './SwipeAway';
 
 interface Props {
   bookmark: Bookmark;
-  available: boolean;
-  onOpen(): void;
-  onRename(): void;
-  onDelete(): Promise<void>;
+  onOpen(bookmark: Bookmark): void;
+  onRename(bookmark: Bookmark): void;
+  onDelete(bookmark: Bookmark): Promise<void>;
 }
 
-export function BookmarkRow({ bookmark, available, onOpen, onRename, onDelete }: Props) {
+export const BookmarkRow = memo(({ bookmark, onOpen, onRename, onDelete }: Props) => {
   const { t, station } = useWording();
   const dataset = useDataset();
-  /** The present touch has become a swipe or a long press, so its end is no tap. */
-  const spent = useRef(false);
-  const ends = [bookmark.originId, bookmark.destinationId]
-    .map((id, i) => (dataset.findStation(id) ? station(id) : bookmark.names[i]))
-    .join(' → ');
+  const [swiping, setSwiping] = useState(false);
+  /** The present touch is a long press, whose end must not tap the dialog that it opened. */
+  const held = useRef(false);
+  const ends = endsText(
+    [bookmark.originId, bookmark.destinationId].map((id, i) =>
+      dataset.findStation(id) ? station(id) : bookmark.names[i],
+    ),
+  );
+  const gone = goneStations(bookmark, dataset);
   const actions = { rename: onRename, delete: onDelete };
 
   return (
-    <SwipeAway onSwiped={onDelete} onStart={() => (spent.current = true)}>
+    <SwipeAway swiping={swiping} onSwiping={setSwiping} onSwiped={() => onDelete(bookmark)}>
       <LinkCard
         glyph={faBookmark}
         title={bookmark.label}
@@ -33,18 +37,22 @@ export function BookmarkRow({ bookmark, available, onOpen, onRename, onDelete }:
           name,
           label: t(`saved.${name}`),
         }))}
-        onAccessibilityAction={event => actions[event.nativeEvent.actionName as keyof typeof actions]()}
-        onPressIn={() => (spent.current = false)}
-        onPress={() => spent.current || onOpen()}
+        onAccessibilityAction={event =>
+          actions[event.nativeEvent.actionName as keyof typeof actions](bookmark)
+        }
+        onPress={() => swiping || onOpen(bookmark)}
         onLongPress={() => {
-          if (!spent.current) onRename();
-          spent.current = true;
+          held.current = true;
+          if (!swiping) onRename(bookmark);
         }}
-        onTouchEnd={event => spent.current && event.cancelable && event.preventDefault()}
+        onTouchStart={() => (held.current = false)}
+        onTouchEnd={event => held.current && event.cancelable && event.preventDefault()}
       >
         {ends !== bookmark.label && <Text ink="label">{ends}</Text>}
         <Row wrap gap="xs">
-          {!available && <Badge tone="caution" label={t('stations.unavailable')} />}
+          {gone.length > 0 && (
+            <Badge tone="caution" label={t('saved.unavailable', { stations: gone.join(', ') })} />
+          )}
           {bookmark.modes.map(mode => (
             <Badge key={mode} label={mode} />
           ))}
@@ -52,4 +60,4 @@ export function BookmarkRow({ bookmark, available, onOpen, onRename, onDelete }:
       </LinkCard>
     </SwipeAway>
   );
-}
+});

@@ -1,17 +1,19 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../../components/common';
 import { Dialog } from '../../../components/modals';
 import { Field } from '../../../components/ui';
-import { LABEL_LIMIT, renameBookmark, type Bookmark } from '../useBookmarks';
+import { refusalText } from '../actions';
+import { LABEL_LIMIT } from '../label';
+import { renameBookmark, type Bookmark } from '../useBookmarks';
 
 export function RenameDialog({ bookmark, onClose }: { bookmark: Bookmark; onClose(): void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [label, setLabel] = useState(bookmark.label);
   const [error, setError] = useState<string>();
 
   function save() {
     if (label.trim() === '') setError(t('saved.nameMissing'));
-    else renameBookmark(bookmark.id, label).then(onClose, () => setError(t('common.notSaved')));
+    else renameBookmark(bookmark.id, label).then(onClose, refusal => setError(refusalText(refusal)));
   }
 
   return (

@@ -15,39 +15,44 @@ const FAR_ENOUGH = 0.35;
 interface Props {
   /** The row slides back if it is still there afterwards. */
   onSwiped(): Promise<void>;
-  /** Told when a touch has become a swipe, so that its end is not also taken for a tap. */
-  onStart(): void;
+  /** From when a touch becomes a swipe until the row is at rest or touched again. The swipe's end is no tap. */
+  swiping: boolean;
+  onSwiping(swiping: boolean): void;
   children: ReactNode;
 }
 
-export function SwipeAway({ onSwiped, onStart, children }: Props) {
+export function SwipeAway({ onSwiped, swiping, onSwiping, children }: Props) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
-  const finish = () => onSwiped().then(() => offset.set(withTiming(0, { duration: MOTION_MS })));
+
+  function slideTo(place: number, onArrival: () => void) {
+    offset.set(withTiming(place, { duration: MOTION_MS }, arrived => arrived && scheduleOnRN(onArrival)));
+  }
+  const slideBack = () => slideTo(0, () => onSwiping(false));
+  function release(distance: number) {
+    if (Math.abs(distance) <= FAR_ENOUGH * width) slideBack();
+    else slideTo(Math.sign(distance) * width, () => onSwiped().then(slideBack));
+  }
 
   const swipe = usePanGesture({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
-    onActivate: () => scheduleOnRN(onStart),
+    onBegin: () => scheduleOnRN(onSwiping, false),
+    onActivate: () => scheduleOnRN(onSwiping, true),
     onUpdate: event => offset.set(event.translationX),
-    onDeactivate: ({ translationX, canceled }) => {
-      const away = !canceled && Math.abs(translationX) > FAR_ENOUGH * width;
-      offset.set(
-        withTiming(away ? Math.sign(translationX) * width : 0, { duration: MOTION_MS }, () => {
-          if (away) scheduleOnRN(finish);
-        }),
-      );
-    },
+    onDeactivate: ({ translationX, canceled }) => scheduleOnRN(release, canceled ? 0 : translationX),
   });
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
     <View style={styles.slot}>
-      <Row spread style={[StyleSheet.absoluteFill, styles.behind]}>
-        <Icon glyph={faTrash} ink="error" size={20} />
-        <Icon glyph={faTrash} ink="error" size={20} />
-      </Row>
+      {swiping && (
+        <Row spread style={[StyleSheet.absoluteFill, styles.behind]}>
+          <Icon glyph={faTrash} ink="error" size={20} />
+          <Icon glyph={faTrash} ink="error" size={20} />
+        </Row>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.front, sliding]}>{children}</Animated.View>
       </GestureDetector>
@@ -56,7 +61,7 @@ export function SwipeAway({ onSwiped, onStart, children }: Props) {
 }
 
 const useStyles = themedStyles(colours => ({
-  slot: { overflow: 'hidden', borderRadius: radius.card },
+  slot: { marginTop: space.s + space.xs, overflow: 'hidden', borderRadius: radius.card },
   behind: {
     margin: 1,
     paddingHorizontal: space.l,
