@@ -1,11 +1,12 @@
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { IconButton, Row, Text } from '../../../components/ui';
+import { useWording } from '../../../components/common';
+import { DOUBLE_TAP_MS, IconButton, Row, Text } from '../../../components/ui';
 import { services } from '../../../services';
-import { twoDigits } from '../../../transit/clock';
+import { size } from '../../../theme';
 import { DialFace } from './DialFace';
 
 /** Near the centre a small slip is a large turn, so touches within this share of the width are ignored. */
@@ -18,29 +19,48 @@ interface Props {
   steps: number;
   markEvery: number;
   width: number;
-  onChange(value: number): void;
+  /** A finger came down on a value. */
+  onPoint(value: number): void;
+  /** The finger slid on to a value. */
+  onSlide(value: number): void;
+  onStep(by: 1 | -1): void;
 }
 
-export function Dial({ label, onChange, ...face }: Props) {
-  const { value, steps, width } = face;
-  const { t } = useTranslation();
+/** A gesture does not pass through `Touch`, so the dial sits out the double tap that may have opened it. */
+function useIsNew(): boolean {
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isNew;
+}
 
-  function turnTo(step: number) {
-    const next = (step + steps) % steps;
-    if (next === value) return;
+export function Dial({ label, onPoint, onSlide, onStep, ...face }: Props) {
+  const { value, steps, width } = face;
+  const { t } = useWording();
+  const isNew = useIsNew();
+
+  function step(by: 1 | -1) {
     services().haptics.tick();
-    onChange(next);
+    onStep(by);
   }
-  function follow(touch: { x: number; y: number }) {
+  function follow(touch: { x: number; y: number }, onTurn: (value: number) => void) {
     const [right, up] = [touch.x - width / 2, width / 2 - touch.y];
-    if (Math.hypot(right, up) > DEAD_ZONE * width) {
-      turnTo(Math.round((Math.atan2(right, up) / (2 * Math.PI)) * steps));
-    }
+    const next = (Math.round((Math.atan2(right, up) / (2 * Math.PI)) * steps) + steps) % steps;
+    if (next === value || Math.hypot(right, up) <= DEAD_ZONE * width) return;
+    services().haptics.tick();
+    onTurn(next);
   }
-  const drag = usePanGesture({ minDistance: 0, runOnJS: true, onBegin: follow, onUpdate: follow });
+  const drag = usePanGesture({
+    minDistance: 0,
+    runOnJS: true,
+    onBegin: touch => follow(touch, onPoint),
+    onUpdate: touch => follow(touch, onSlide),
+  });
 
   return (
-    <View style={{ width }}>
+    <View style={styles.dial}>
       <GestureDetector gesture={drag}>
         <View
           accessible
@@ -52,37 +72,37 @@ export function Dial({ label, onChange, ...face }: Props) {
           aria-valuenow={value}
           aria-valuetext={String(value)}
           accessibilityActions={ACTIONS}
-          onAccessibilityAction={event =>
-            turnTo(value + (event.nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
+          onAccessibilityAction={event => step(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
+          style={isNew && styles.untouchable}
         >
           <DialFace {...face} />
-          <View style={[StyleSheet.absoluteFill, styles.centre]}>
-            <Text type="dial" tabular>
-              {twoDigits(value)}
-            </Text>
-          </View>
         </View>
       </GestureDetector>
-      <Text type="caption" ink="label" centred aria-hidden>
-        {label}
-      </Text>
-      <Row style={styles.centre}>
+      <Row gap="xs">
         <IconButton
           label={t('time.less', { unit: label })}
           glyph={faMinus}
           ink="accent"
-          onPress={() => turnTo(value - 1)}
+          style={styles.step}
+          onPress={() => step(-1)}
         />
+        <Text type="caption" ink="label" aria-hidden>
+          {label}
+        </Text>
         <IconButton
           label={t('time.more', { unit: label })}
           glyph={faPlus}
           ink="accent"
-          onPress={() => turnTo(value + 1)}
+          style={styles.step}
+          onPress={() => step(1)}
         />
       </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  dial: { alignItems: 'center' },
+  untouchable: { pointerEvents: 'none' },
+  step: { width: size.target, height: size.target },
+});

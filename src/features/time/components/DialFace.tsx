@@ -1,46 +1,81 @@
-import Svg, { Circle, Text } from 'react-native-svg';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Text as SvgText } from 'react-native-svg';
+import { Text } from '../../../components/ui';
 import { fonts, useColours } from '../../../theme';
+import { twoDigits } from '../../../transit/clock';
 
-const RING = 30;
-const MARK_SIZE = 12;
+const RING = 26;
+const NUMERAL_SIZE = 11;
+/** From the dial's edge. The numerals lie inside the ring, where the knob never covers one. */
+const NUMERAL_DEPTH = RING + 10;
 
-interface Props {
-  value: number;
+interface Scale {
   steps: number;
   markEvery: number;
   width: number;
 }
 
-export function DialFace({ value, steps, markEvery, width }: Props) {
+function pointAt(step: number, depth: number, { steps, width }: Scale) {
+  const [angle, radius] = [(step / steps) * 2 * Math.PI, width / 2 - depth];
+  return { x: width / 2 + radius * Math.sin(angle), y: width / 2 - radius * Math.cos(angle) };
+}
+
+/** Drawn once: a turn moves only the knob. */
+const Ring = memo((scale: Scale) => {
+  const { steps, markEvery, width } = scale;
   const colours = useColours();
-  const centre = width / 2;
-  const radius = centre - RING / 2;
-  function pointAt(step: number) {
-    const angle = (step / steps) * 2 * Math.PI;
-    return { x: centre + radius * Math.sin(angle), y: centre - radius * Math.cos(angle) };
-  }
-  const knob = pointAt(value);
-  const marks = Array.from({ length: steps / markEvery }, (_, i) => ({
-    step: i * markEvery,
-    ...pointAt(i * markEvery),
-  })).filter(({ x, y }) => Math.hypot(x - knob.x, y - knob.y) > (RING + MARK_SIZE) / 2);
+  const numerals = Array.from({ length: steps / markEvery }, (_, i) => i * markEvery);
   return (
     <Svg width={width} height={width}>
-      <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colours.page} strokeWidth={RING} />
-      {marks.map(({ step, ...place }) => (
-        <Text
+      <Circle
+        cx={width / 2}
+        cy={width / 2}
+        r={(width - RING) / 2}
+        fill="none"
+        stroke={colours.page}
+        strokeWidth={RING}
+      />
+      {numerals.map(step => (
+        <SvgText
           key={step}
-          {...place}
-          dy={MARK_SIZE / 3}
+          {...pointAt(step, NUMERAL_DEPTH, scale)}
+          dy={NUMERAL_SIZE / 3}
           textAnchor="middle"
           fontFamily={fonts.medium}
-          fontSize={MARK_SIZE}
-          fill={colours.label}
+          fontSize={NUMERAL_SIZE}
+          fill={colours.quiet}
         >
           {step}
-        </Text>
+        </SvgText>
       ))}
-      <Circle cx={knob.x} cy={knob.y} r={RING / 2} fill={colours.filled} />
     </Svg>
   );
+});
+
+/** A picture of fixed size, so its figures do not follow the text size. The sheet's button says the time too. */
+export function DialFace({ value, ...scale }: Scale & { value: number }) {
+  const { x, y } = pointAt(value, RING / 2, scale);
+  const knob = { left: x - RING / 2, top: y - RING / 2, backgroundColor: useColours().filled };
+  const figure = (fontSize: number) => ({ fontSize, lineHeight: Math.ceil(1.25 * fontSize) });
+  return (
+    <>
+      <Ring {...scale} />
+      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        <Text type="dial" tabular allowFontScaling={false} style={figure(Math.round(scale.width / 5.5))}>
+          {twoDigits(value)}
+        </Text>
+      </View>
+      <View style={[styles.knob, styles.centred, knob]}>
+        <Text type="tag" ink="onFilled" allowFontScaling={false} style={figure(12)}>
+          {value}
+        </Text>
+      </View>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  knob: { position: 'absolute', width: RING, height: RING, borderRadius: RING / 2 },
+});

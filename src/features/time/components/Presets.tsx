@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../../components/common';
 import { RadioTile, Row, Text } from '../../../components/ui';
 import { space, themedStyles } from '../../../theme';
 import { toServiceTime, type When } from '../../../transit/clock';
 import { presetAt, PRESETS } from '../when';
 
 export function Presets({ when, onPick }: { when: When; onPick(minutes: number): void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   return (
     <Row wrap role="radiogroup" aria-label={t('time.presets')}>

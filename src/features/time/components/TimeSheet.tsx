@@ -1,87 +1,82 @@
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useRef, useState } from 'react';
 import { useWording } from '../../../components/common';
-import { Sheet } from '../../../components/modals';
-import { Button, Chip, Choices, Icon, Row } from '../../../components/ui';
+import { Sheet, type SheetHandle } from '../../../components/modals';
+import { Button, Chip, Choices, Row, useAnnouncement } from '../../../components/ui';
 import { useNow } from '../../../store/useNow';
-import { space } from '../../../theme';
-import { clockText, dayOf, midnightOf, sinceMidnight, type When } from '../../../transit/clock';
-import { Dial } from './Dial';
+import { dayOf, type When } from '../../../transit/clock';
+import type { TimeKind } from '../../../transit/model';
+import { DAYS_OFFERED, draftOf, firstArrival, stillOnOffer, withDay, withTime, type Draft } from '../draft';
+import { confirmText } from '../when';
+import { Clock } from './Clock';
+import { KindSwitch } from './KindSwitch';
 import { Presets } from './Presets';
-
-const DAYS_OFFERED = 7;
-const WIDEST_DIAL = 170;
 
 interface Props {
   when: When;
-  onConfirm(when: When): void;
+  /** Without one, the sheet offers no "Arrive by". */
+  kind?: TimeKind;
+  onConfirm(when: When, kind: TimeKind): void;
   onClose(): void;
 }
 
-export function TimeSheet({ when, onConfirm, onClose }: Props) {
+export function TimeSheet({ when, kind, onConfirm, onClose }: Props) {
   const wording = useWording();
   const { t } = wording;
   const now = useNow();
-  const [draft, setDraft] = useState(when);
-  const width = Math.min(WIDEST_DIAL, (useWindowDimensions().width - 3 * space.m) / 2);
+  const sheet = useRef<SheetHandle>(null);
+  const [edited, setEdited] = useState(when === 'now' ? undefined : draftOf(when, kind ?? 'depart', now));
 
-  const at = draft === 'now' ? now : draft;
-  const [today, day, minutes] = [dayOf(now), dayOf(at), sinceMidnight(at)];
-  const [hour, minute] = [Math.floor(minutes / 60), minutes % 60];
-  const setMinutes = (value: number) => setDraft(midnightOf(day) + value);
+  // Until the rider sets a time, the sheet follows the clock.
+  const departNow = draftOf(now, 'depart', now);
+  const draft = stillOnOffer(edited, now) ?? departNow;
+  const chosen = draft === departNow ? 'now' : draft.at;
+  const today = dayOf(now);
   const days = Array.from({ length: DAYS_OFFERED }, (_, i) => ({
     value: today + i,
     label: wording.relativeDate(today + i, today),
   }));
-  const dated = (['time.confirmToday', 'time.confirmTomorrow'] as const)[day - today] ?? 'time.confirmOn';
-  const label =
-    draft === 'now' ? t('time.confirmNow') : t(dated, { date: wording.date(day), time: clockText(at) });
+  const warning = draft.at < now ? t('time.passed') : undefined;
+  useAnnouncement(warning);
 
+  const change = (edit: (from: Draft) => Draft) =>
+    setEdited(from => edit(stillOnOffer(from, now) ?? departNow));
+  function switchKind(next: TimeKind) {
+    if (chosen !== 'now') change(from => ({ ...from, kind: next }));
+    else if (next === 'arrive') setEdited(draftOf(firstArrival(now), next, now));
+  }
   function confirm() {
-    onConfirm(draft);
-    onClose();
+    onConfirm(chosen, draft.kind);
+    sheet.current?.close();
   }
 
   return (
-    <Sheet title={t('time.title')} onClose={onClose} footer={<Button label={label} onPress={confirm} />}>
-      <Row>
+    <Sheet
+      ref={sheet}
+      title={t('time.title')}
+      subtitle={warning ?? `${wording.date(dayOf(draft.at))} · WIB`}
+      subtitleInk={warning ? 'caution' : 'quiet'}
+      onClose={onClose}
+      footer={<Button label={confirmText(wording, chosen, draft.kind, now)} onPress={confirm} />}
+    >
+      <Row wrap>
+        {kind && <KindSwitch kind={draft.kind} onChange={switchKind} />}
         <Chip
           role="radio"
           label={t('time.departNow')}
-          leading={<Icon glyph={faClock} size={14} />}
-          selected={draft === 'now'}
-          onPress={() => setDraft('now')}
+          grow={kind !== undefined}
+          selected={chosen === 'now'}
+          onPress={() => setEdited(undefined)}
         />
       </Row>
       <Choices
         scrolls
         label={t('time.day')}
         options={days}
-        value={day}
-        onChange={value => setDraft(midnightOf(value) + minutes)}
+        value={draft.day}
+        onChange={day => change(from => withDay(from, day, now))}
       />
-      <Presets when={draft} onPick={setMinutes} />
-      <Row style={styles.dials}>
-        <Dial
-          label={t('time.hour')}
-          value={hour}
-          steps={24}
-          markEvery={3}
-          width={width}
-          onChange={value => setMinutes(value * 60 + minute)}
-        />
-        <Dial
-          label={t('time.minute')}
-          value={minute}
-          steps={60}
-          markEvery={10}
-          width={width}
-          onChange={value => setMinutes(hour * 60 + value)}
-        />
-      </Row>
+      <Presets when={chosen} onPick={minutes => change(from => withTime(from, minutes, now))} />
+      <Clock at={draft.at} now={now} onChange={change} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ dials: { justifyContent: 'space-around' } });
