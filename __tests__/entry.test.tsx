@@ -56,6 +56,8 @@ test("the nearest station is found after this platform's own prompt", async () =
 
   await launch();
   await tap('Nearest station');
+  await screen.findByText('Use your location?');
+  expect(screen.queryAllByRole('button', { name: 'Not now' })).toHaveLength(global.PHONE === 'ios' ? 0 : 1);
   await tap('Continue');
 
   expect(await screen.findByRole('heading', { name: 'Tebet' })).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { comeToForeground } from './support/network';
 import { expect, test } from './support/test';
 
 const BESIDE_TEBET = { lat: -6.227531, lon: 106.859173 };
@@ -51,6 +52,31 @@ test('asks for nothing when the rider declines the rationale', async ({ app }) =
   await expect(app.button('Find route')).toBeVisible();
   await expect(app.role('dialog', 'System prompt')).toHaveCount(0);
 });
+
+test('on iOS the rationale leads only to the system’s prompt', async ({ app, page }) => {
+  await runFinder(app, { permission: 'ask', os: 'ios' });
+  await expect(app.role('dialog', 'Use your location?').getByRole('button')).toHaveText(['Continue']);
+  await page.keyboard.press('Escape');
+  await page.touchscreen.tap(5, 300);
+  await app.tap('Continue');
+  await expect(app.role('dialog', 'System prompt')).toBeVisible();
+});
+
+for (const [failure, wrong, right] of [
+  ['Location permission denied', { permission: 'denied' }, { permission: 'granted' }],
+  ['Location is switched off', { location: 'off' }, { location: 'on' }],
+]) {
+  test(`"${failure}" goes when the rider comes back from putting it right`, async ({ app, page }) => {
+    await runFinder(app, wrong);
+    if (wrong.permission) await app.tap('Continue');
+    await app.tap('Open settings');
+    await comeToForeground(page);
+    await expect(app.text(failure)).toBeVisible();
+    await app.set(right);
+    await comeToForeground(page);
+    await expect(app.role('heading', 'Manggarai')).toBeVisible();
+  });
+}
 
 test('says when location is off, and works once it is on', async ({ app }) => {
   await runFinder(app, { location: 'off' });

@@ -123,6 +123,44 @@ test('offline, a check says so and asks for nothing', async ({ app, server }) =>
   await app.tap('Check for updates');
   await expect(app.text(`${FAILED} You are offline.`)).toBeVisible();
   expect(server.requests).toEqual([]);
+  await app.role('switch', 'Auto-update weekly').tap();
+  await app.set({ online: true });
+  await expect(app.text('You are offline.')).toHaveCount(0);
+});
+
+test('a host that trickles is given up after 20 s', async ({ app, page, server }) => {
+  await page.clock.install();
+  await openSettings(app);
+  server.set({ datasetRelease: 1, dataset: 'trickle' });
+  await app.tap('Check for updates');
+  await expect.poll(() => server.requests.join()).toContain('dataset');
+  await page.clock.fastForward(10_000);
+  await page.waitForTimeout(1500); // Another byte arrives.
+  await page.clock.fastForward(10_000);
+  await expect(app.text(FAILED)).toBeVisible();
+});
+
+test('the controls stay put through a check, and its outcome goes when it may no longer hold', async ({
+  app,
+  server,
+}) => {
+  const places = () =>
+    Promise.all(
+      [app.button(/^Check/), app.role('switch', 'Auto-update weekly')].map(control => control.boundingBox()),
+    );
+  await openSettings(app);
+  await app.button('Check for updates').tap({ trial: true });
+  const before = await places();
+  await app.tap('Check for updates');
+  await expect(app.text('You have the latest timetable.')).toBeVisible();
+  expect(await places()).toEqual(before);
+
+  server.set({ manifest: 'hang' });
+  await app.tap('Check for updates');
+  await expect(app.button('Checking…')).toBeDisabled();
+  expect(await places()).toEqual(before);
+  await app.set({ now: '2027-01-12T06:40' });
+  await expect(app.text('You have the latest timetable.')).toBeHidden();
 });
 
 test('a build with no addresses says so, sends nothing and keeps feedback queued', async ({

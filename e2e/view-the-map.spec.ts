@@ -102,6 +102,60 @@ test('Settings shows the map’s size, downloads it again and clears it', async 
   await expect(badge(app)).toBeVisible();
 });
 
+test('Clear map asks first and works on a full disk, and a download asked for offline starts later', async ({
+  app,
+  page,
+}) => {
+  await openMap(app);
+  await app.tap('Settings');
+  await app.set({ online: false, diskFull: true });
+  await app.tap('Clear map');
+  await app.tap('Cancel');
+  expect(await downloadedFiles(page)).toHaveLength(1);
+  await app.tap('Clear map');
+  await app.tap('Clear');
+  await expect(app.text('Not downloaded')).toBeVisible();
+  expect(await downloadedFiles(page)).toEqual([]);
+
+  await app.tap('Download map');
+  await expect(app.text('You are offline.')).toBeVisible();
+  await app.set({ online: true, diskFull: false });
+  await expect(app.button('Re-download')).toBeEnabled();
+  await expect(app.text('You are offline.')).toBeHidden();
+});
+
+test('a failed re-download is told once, and the stored map stays', async ({ app, page, server }) => {
+  await page.clock.install();
+  await openMap(app);
+  await app.tap('Settings');
+  server.set({ map: 'corrupt' });
+  await app.tap('Re-download');
+  await skipWaitsUntil(app.text('The map did not download.'));
+  await page.clock.fastForward(60_000);
+  await expect(app.text('The map did not download.')).toBeHidden();
+  await app.tap('Back');
+  await expect(badge(app)).toBeVisible();
+});
+
+test('a host that hangs is "on its way" for 20 s, and then there is a button', async ({
+  app,
+  page,
+  server,
+}) => {
+  server.set({ map: 'hang' });
+  await page.clock.install();
+  await app.open({ stored: { map: { cleared: true } } });
+  await app.tab('Map');
+  await expect(app.text('The map is on its way')).toBeVisible();
+  await expect.poll(() => mapRequests(server)).toHaveLength(1);
+  await page.clock.fastForward(20_000);
+  await expect(app.text('The map has not come through yet.')).toBeVisible();
+  await expect.poll(() => mapRequests(server)).toHaveLength(2);
+  server.set({ map: 'none' });
+  await app.tap('Retry');
+  await expect(badge(app)).toBeVisible();
+});
+
 test('a pinch zooms around the fingers, from 1× to 6×', async ({ app, page }) => {
   const { box, whole, expectZoom } = await openMap(app);
   const [x, y] = [whole.x + whole.width / 3, whole.y + whole.height / 2];

@@ -3,10 +3,12 @@ import * as v from 'valibot';
 export const FAULTS = {
   none: 'Works',
   slow: 'Slow',
+  trickle: 'A byte a second',
   corrupt: 'Corrupt file',
   cut: 'Cut-off file',
   huge: '21 MB file',
   login: 'Wi-Fi login page',
+  redirect: 'Redirect to a login page',
   notFound: '404',
   error: '500',
   hang: 'Hangs',
@@ -23,6 +25,8 @@ export const behaviourSchema = v.object({
   datasetRelease: release,
   mapRelease: release,
   newerFormat: v.optional(v.boolean(), false),
+  /** The manifest's date of that name. Empty for none. */
+  confirmedOn: v.optional(v.string(), ''),
   ...v.entriesFromList(TARGETS, v.optional(v.picklist(Object.keys(FAULTS) as Fault[]), 'none')),
 });
 export type Behaviour = v.InferOutput<typeof behaviourSchema>;

@@ -30,6 +30,7 @@ export function releasedFile(name: string, behaviour: Behaviour): Buffer | undef
   const manifest: Manifest = {
     ...describeFile(version, dataset),
     format,
+    confirmedOn: behaviour.confirmedOn || undefined,
     publishedAt: new Date().toISOString(),
     map: describeFile(versionOfRelease(behaviour.mapRelease), map),
   };

@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import * as v from 'valibot';
-import { answers } from './answer';
+import { answers, LOGIN_NAME } from './answer';
 import { behaviourSchema, TARGETS, type Behaviour } from './behaviour';
 import { folderFile, releasedFile } from './hosted';
 
@@ -26,6 +26,7 @@ export async function startServer() {
     const name = String(request.url).slice(1);
     const body = request.method === 'POST' ? await json(request) : undefined;
     if (request.method === 'OPTIONS') return response.end();
+    if (name === LOGIN_NAME) return answers.login(response, Buffer.alloc(0));
     if (name === 'control') {
       if (body) Object.assign(settings, v.parse(behaviourSchema, body));
       return response.end(JSON.stringify({ behaviour: settings, posted }));

@@ -7,6 +7,8 @@ export interface Conditions {
   /** "YYYY-MM-DDTHH:MM" in Jakarta, where the clock stands still. Empty for the real time. */
   now: string;
   online: boolean;
+  /** Whose rules the location rationale follows. */
+  os: 'android' | 'ios';
   permission: 'ask' | 'granted' | 'denied';
   location: 'on' | 'off' | 'noFix';
   position: Position;
@@ -22,6 +24,7 @@ export const useConditions = create<Conditions>()(
     (): Conditions => ({
       now: '',
       online: true,
+      os: 'android',
       permission: 'ask',
       location: 'on',
       position: { lat: -6.2088, lon: 106.8486 },

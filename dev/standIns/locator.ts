@@ -19,6 +19,9 @@ function prompt(): Promise<'granted' | 'denied'> {
 }
 
 export const locator: Locator = {
+  get canDeclineRationale() {
+    return useConditions.getState().os === 'android';
+  },
   isPermitted: async () => useConditions.getState().permission === 'granted',
   async askPermission() {
     const known = useConditions.getState().permission;

@@ -30,6 +30,12 @@ export function PhoneControls() {
       <fieldset>
         <legend>Location</legend>
         <Select
+          label="Rationale as on"
+          value={phone.os}
+          options={{ android: 'Android', ios: 'iOS' }}
+          onChange={os => set({ os })}
+        />
+        <Select
           label="Permission"
           value={phone.permission}
           options={{ ask: 'Not asked yet', granted: 'Granted', denied: 'Denied' }}

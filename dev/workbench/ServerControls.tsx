@@ -41,6 +41,14 @@ export function ServerControls() {
         value={behaviour.newerFormat}
         onChange={newerFormat => set({ newerFormat })}
       />
+      <label>
+        Times confirmed on
+        <input
+          type="date"
+          defaultValue={behaviour.confirmedOn}
+          onChange={event => set({ confirmedOn: event.target.value })}
+        />
+      </label>
       {TARGETS.map(target => (
         <Select
           key={target}

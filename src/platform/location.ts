@@ -28,6 +28,7 @@ const locateWith =
     );
 
 const onAndroid = (): Locator => ({
+  canDeclineRationale: true,
   // A precise permission always comes with the approximate one.
   isPermitted: () => PermissionsAndroid.check(APPROXIMATE),
   async askPermission() {
@@ -42,16 +43,19 @@ const onAndroid = (): Locator => ({
 });
 
 function onIos(): Locator {
-  // The library cannot read the permission without prompting, so only an answer seen this run counts.
-  let permitted = false;
+  // The library reads the permission only by asking, which shows no prompt once the rider has answered.
+  let answered = false;
+  const askPermission: Locator['askPermission'] = async () => {
+    const answer = await Geolocation.requestAuthorization('whenInUse');
+    if (answer === 'disabled') return 'off';
+    answered = true;
+    return answer === 'granted' ? 'granted' : 'denied';
+  };
   return {
-    isPermitted: async () => permitted,
-    async askPermission() {
-      const answer = await Geolocation.requestAuthorization('whenInUse');
-      permitted = answer === 'granted';
-      if (answer === 'disabled') return 'off';
-      return permitted ? 'granted' : 'denied';
-    },
+    // App Review rejects a rationale that can be left without the system's prompt (guideline 5.1.1).
+    canDeclineRationale: false,
+    isPermitted: async () => answered && (await askPermission()) === 'granted',
+    askPermission,
     locate: locateWith({ 1: 'denied' }),
     openSettings: () => Linking.openSettings(),
   };

@@ -6,6 +6,8 @@ export const FIX_TIMEOUT_MS = 15_000;
 export type LocationFailure = 'denied' | 'off' | 'noFix';
 
 export interface Locator {
+  /** Whether the rider may decline at the app's own rationale, or only at the system's prompt after it. */
+  canDeclineRationale: boolean;
   /** Whether `askPermission` is known to pass without a prompt. */
   isPermitted(): Promise<boolean>;
   /** Shows the system's prompt where one is due. */

@@ -62,3 +62,13 @@ it('asks for a fresh fix within 15 s, and keeps only its place', async () => {
     maximumAge: 20_000,
   });
 });
+
+it('on iOS, shows no prompt to read the permission, and sees it granted later in the settings', async () => {
+  const locator = locatorOn('ios');
+  Geolocation.requestAuthorization.mockReset().mockResolvedValue('denied');
+  await locator.isPermitted();
+  expect(Geolocation.requestAuthorization).not.toHaveBeenCalled();
+  await locator.askPermission();
+  Geolocation.requestAuthorization.mockResolvedValue('granted');
+  expect(await locator.isPermitted()).toBe(true);
+});

@@ -1,12 +1,12 @@
 import { faCommentDots } from '@fortawesome/free-solid-svg-icons/faCommentDots';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../../components/common';
 import { Badge, LinkCard, Row } from '../../../components/ui';
 import { useOutbox } from '../outbox';
 import { useShownStatus } from '../sending';
 import { STATUS_TONES } from './OutboxCard';
 
 export function FeedbackLink({ onPress }: { onPress(): void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { items } = useOutbox();
   const statusOf = useShownStatus();
   const unsent = (['sending', 'queued', 'failed'] as const)

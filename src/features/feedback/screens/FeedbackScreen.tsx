@@ -1,9 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
-import { StackScreen } from '../../../components/common';
+import { StackScreen, useWording } from '../../../components/common';
 import { Dialog } from '../../../components/modals';
 import { Text } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
@@ -15,7 +14,7 @@ import { enqueue, useOutbox } from '../outbox';
 import { FeedbackView, type Stage } from './FeedbackScreen.view';
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { items } = useOutbox();
   const draft = useDraft();
   const [stage, setStage] = useState<Stage>('writing');

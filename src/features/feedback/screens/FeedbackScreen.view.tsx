@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Page } from '../../../components/common';
+import { Page, useWording } from '../../../components/common';
 import { Button, Card, Choices, Field, Notice, Text } from '../../../components/ui';
 import type { StorageTrouble } from '../../../store/storedStore';
 import { space } from '../../../theme';
@@ -20,7 +19,7 @@ interface Props {
 }
 
 export function FeedbackView({ draft, stage, items, hasAddress, onEdit, onSend }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Page>

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWording } from '../../../components/common';
 import { Row, Stack, Text } from '../../../components/ui';
 import { radius, themedStyles } from '../../../theme';
 import { useMapCache } from '../cache';
 
 export function DownloadProgress() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   const percent = useMapCache(cache => cache.percent);
   return (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { showToast } from '../../../components/common';
+import { showToast, useWording } from '../../../components/common';
 import { Dialog } from '../../../components/modals';
 import { Button, Card, Notice, Row, Text } from '../../../components/ui';
 import { services } from '../../../services';
@@ -12,7 +11,7 @@ import { DownloadProgress } from './DownloadProgress';
 
 /** Its two buttons keep their places: what a download changes lies below them. */
 export function MapCacheCard() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { cached, download } = useMapCache();
   const { datasetHost } = services();
   const [askingToClear, setAskingToClear] = useState(false);

@@ -1,6 +1,5 @@
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
-import { useTranslation } from 'react-i18next';
-import { Page, showToast } from '../../../components/common';
+import { Page, showToast, useWording } from '../../../components/common';
 import { Card, EmptyState } from '../../../components/ui';
 import { services } from '../../../services';
 import { useMapCache } from '../cache';
@@ -8,7 +7,7 @@ import { downloadMap } from '../download';
 import { DownloadProgress } from './DownloadProgress';
 
 export function MapPlaceholder() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const download = useMapCache(cache => cache.download);
   const { datasetHost } = services();
   const downloading = download === 'downloading';

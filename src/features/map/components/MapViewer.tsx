@@ -2,10 +2,10 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useWording } from '../../../components/common';
 import { Badge, IconButton, Row } from '../../../components/ui';
 import { radius, space, themedStyles } from '../../../theme';
 import { useViewport } from '../hooks/useViewport';
@@ -17,7 +17,7 @@ const BUTTONS = [
 ] as const;
 
 export function MapViewer({ uri, aspect }: { uri: string; aspect: number }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const map = fit(frame, aspect);

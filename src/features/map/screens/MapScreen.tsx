@@ -1,14 +1,13 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../../components/common';
+import { TabScreen, useWording } from '../../../components/common';
 import { useMapCache } from '../cache';
 import { MapPlaceholder } from '../components/MapPlaceholder';
 import { MapViewer } from '../components/MapViewer';
 import { syncMap } from '../download';
 
 export function MapScreen() {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const cached = useMapCache(cache => cache.cached);
   // Not focus, which also comes on the way back from clearing the map in Settings.
   const chosen = useNavigationState(tabs => tabs.routes[tabs.index].name === 'Map');

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { services } from '../../../services';
 import type { LocationFailure } from '../../../services/location';
 import { useDataset } from '../../../store/useDataset';
@@ -6,6 +7,11 @@ import type { Nearby } from '../../../transit/nearest';
 import { findNearest } from '../findNearest';
 
 export type FinderState = 'starting' | 'explaining' | 'locating' | LocationFailure | Nearby[];
+
+const isPermitted = () =>
+  services()
+    .locator.isPermitted()
+    .catch(() => false);
 
 /** Explains itself before any prompt, and skips that where the rider has already said yes. */
 export function useFinder() {
@@ -16,11 +22,17 @@ export function useFinder() {
   }, []);
 
   useEffect(() => {
-    const explain = () => setState('explaining');
-    services()
-      .locator.isPermitted()
-      .then(permitted => (permitted ? find() : explain()), explain);
+    isPermitted().then(permitted => (permitted ? find() : setState('explaining')));
   }, [find]);
+
+  // The rider may be back from putting it right in the phone's settings. A denial is never asked about again.
+  useEffect(() => {
+    if (state !== 'denied' && state !== 'off') return;
+    const waking = AppState.addEventListener('change', async appState => {
+      if (appState === 'active' && (state === 'off' || (await isPermitted()))) find();
+    });
+    return () => waking.remove();
+  }, [state, find]);
 
   return { state, find };
 }

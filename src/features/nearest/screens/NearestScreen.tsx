@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { Page, showToast, StackScreen } from '../../../components/common';
+import { Page, showToast, StackScreen, useWording } from '../../../components/common';
 import { Dialog } from '../../../components/modals';
 import { Text } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
@@ -10,7 +9,7 @@ import { useFinder } from '../hooks/useFinder';
 import { Failure, Locating, Results } from './NearestScreen.view';
 
 export function NearestScreen({ navigation }: ScreenProps<'Nearest'>) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { state, find } = useFinder();
 
   function startFrom(stationId: string) {
@@ -27,11 +26,12 @@ export function NearestScreen({ navigation }: ScreenProps<'Nearest'>) {
     if (state === 'starting') return null;
     if (state === 'locating') return <Locating />;
     if (state === 'explaining') {
+      const decline = { label: t('nearest.notNow'), onPress: () => navigation.goBack() };
       return (
         <Dialog
           title={t('nearest.askTitle')}
           confirm={{ label: t('nearest.agree'), onPress: find }}
-          dismiss={{ label: t('nearest.notNow'), onPress: () => navigation.goBack() }}
+          dismiss={services().locator.canDeclineRationale ? decline : undefined}
         >
           <Text ink="label">{t('nearest.askText')}</Text>
         </Dialog>

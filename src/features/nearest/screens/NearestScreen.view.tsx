@@ -1,5 +1,4 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { StationChips, useWording } from '../../../components/common';
 import { Badge, Button, Card, EmptyState, Notice, Row, Stack, Text } from '../../../components/ui';
@@ -9,7 +8,7 @@ import { useColours } from '../../../theme';
 import { NETWORK_REACH_METRES, type Nearby } from '../../../transit/nearest';
 
 export function Locating() {
-  const label = useTranslation().t('nearest.locating');
+  const label = useWording().t('nearest.locating');
   return (
     <Stack fill gap="m" style={styles.middle}>
       <ActivityIndicator size="large" color={useColours().accent} aria-label={label} />
@@ -27,7 +26,7 @@ interface FailureProps {
 }
 
 export function Failure({ failure, onRetry, onOpenSettings }: FailureProps) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const action =
     failure === 'noFix'
       ? undefined
