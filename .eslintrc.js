@@ -83,7 +83,7 @@ module.exports = {
     },
     {
       // The search packs modes, and a time with its train, into single integers.
-      files: ['src/transit/search/**', 'src/transit/planner.ts', 'pipeline/dataset/{hubs,overtaking}.ts'],
+      files: ['src/transit/search/**', 'src/transit/trains.ts', 'pipeline/dataset/{hubs,overtaking}.ts'],
       rules: { 'no-bitwise': 'off' },
     },
     {

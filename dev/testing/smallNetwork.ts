@@ -8,6 +8,15 @@ export const at = time => fromStamp(time.length === 5 ? `2027-01-12T${time}` : t
 
 export const route = (originId, destinationId, modes = MODES) => ({ originId, destinationId, modes });
 
+/** To leave at a time, with every mode and no extra time, unless `more` says otherwise. */
+export const query = (originId, destinationId, time, more) => ({
+  ...route(originId, destinationId),
+  kind: 'depart',
+  at: typeof time === 'string' ? at(time) : time,
+  extra: 0,
+  ...more,
+});
+
 /**
  * A network and its feed from trains such as "red: a 07:00, b 07:05". " > " joins the trips of a through
  * train. A line named "mrt" has that mode. Trains run daily, or on the day type that they start with.
@@ -39,6 +48,8 @@ export function smallWorld(trains, { walks = [], changes = {}, holidays = [], co
     credit: [],
     places: [],
     guides: [],
+    tracks: [],
+    tariffs: [],
     holidays,
     fixedHolidays: [],
     collectiveLeave,

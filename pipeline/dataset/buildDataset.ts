@@ -1,8 +1,7 @@
 import { checkDataset } from '../../src/transit/dataset/check';
 import { FORMAT, type DatasetFile } from '../../src/transit/dataset/format';
+import { openDataset } from '../../src/transit/dataset/open';
 import { ESTIMATED_VERSION } from '../../src/transit/dataset/version';
-import { DAY_TYPES } from '../../src/transit/model';
-import { buildSchedule } from '../../src/transit/search/schedule';
 import { edgesOf, type Feed } from '../feed';
 import type { Network } from '../network';
 import { findHubs } from './hubs';
@@ -49,15 +48,14 @@ export function buildDataset(
     lines: network.lines,
     walks,
     guides: network.guides,
+    tracks: network.tracks,
+    tariffs: network.tariffs,
     patterns: groupRuns(feed.trips).map(runs => packPattern(runs, lineOf, stationOf)),
     hubs: walks.map(walk => walk.from),
-    turnbacks: findTurnbacks([...links.values()], edgesOf(feed.trips)).map(stationOf),
   });
 
-  const schedules = DAY_TYPES.map(dayType => buildSchedule(file, dayType));
+  const schedules = (['weekday', 'weekend', 'collectiveLeave'] as const).map(openDataset(file).scheduleOf);
   schedules.forEach(markOvertaken);
-  return {
-    ...file,
-    hubs: findHubs(schedules, file.hubs),
-  };
+  const turnbacks = findTurnbacks([...links.values()], edgesOf(feed.trips)).map(stationOf);
+  return { ...file, hubs: findHubs(schedules, file.hubs, turnbacks) };
 }

@@ -1,9 +1,9 @@
 import type { Schedule } from '../../src/transit/search/schedule';
-import { departuresOf, timeAt, TRAIN_MASK } from '../../src/transit/search/trains';
+import { departuresOf, timeAt, TRAIN_MASK } from '../../src/transit/search/departures';
 
 /** Marks, in the schedule and in its patterns, each train that a later one from the same node gets past. */
 export function markOvertaken(schedule: Schedule) {
-  for (const node of schedule.stops.flatMap(stop => stop.nodes)) {
+  for (const node of schedule.nodes) {
     const lastFirst = departuresOf(schedule, node)
       .map(departure => departure & TRAIN_MASK)
       .reverse();
@@ -16,8 +16,8 @@ export function markOvertaken(schedule: Schedule) {
       }
     }
   }
-  for (const { pattern, first } of schedule.groups) {
-    const trains = pattern[schedule.dayType];
+  for (const { pattern, dayType, first } of schedule.groups) {
+    const trains = pattern[dayType];
     trains.overtaken = [...trains.gaps.keys()].filter(train => schedule.overtaken[first + train]);
   }
 }

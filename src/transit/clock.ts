@@ -20,6 +20,7 @@ export const epochOf = (minute: Minute): number => (minute - JAKARTA_OFFSET) * M
 export const dayOf = (minute: Minute): Day => Math.floor(minute / DAY_MINUTES);
 export const serviceDayOf = (minute: Minute): Day => dayOf(minute - SERVICE_DAY_START);
 export const midnightOf = (day: Day): Minute => day * DAY_MINUTES;
+export const dawnOf = (serviceDay: Day): Minute => midnightOf(serviceDay) + SERVICE_DAY_START;
 export const sinceMidnight = (minute: Minute): number => minute - midnightOf(dayOf(minute));
 
 /** Weekday 0 is Sunday, and month 0 is January. */

@@ -1,5 +1,5 @@
 import type * as v from 'valibot';
-import type { guideSchema, lineSchema } from './dataset/format';
+import type { lineSchema } from './dataset/format';
 import type { bilingual } from './dataset/values';
 
 export const MODES = ['KRL', 'MRT', 'LRT'] as const;
@@ -23,7 +23,6 @@ export type ServiceTime = string;
 
 export type Bilingual = v.InferOutput<typeof bilingual>;
 export type Line = v.InferOutput<typeof lineSchema>;
-export type Guide = v.InferOutput<typeof guideSchema>;
 
 /** Each of a line's stations once: the main run, then the branches. */
 export const stationsOn = (line: Line): string[] => [...new Set(line.stationIds.concat(...line.branches))];
@@ -39,6 +38,8 @@ export interface Station extends Position {
   aliases: string[];
   modes: Mode[];
   lineIds: string[];
+  /** The stations that are a walk away. */
+  linkedIds: string[];
 }
 
 export interface Trip {
@@ -74,7 +75,9 @@ export interface TrainSign {
   /** The id of the station that the platform signs name for this way. */
   direction: string;
   destinationId: string;
+  /** A station still ahead that tells which way round it goes, and whether it runs through without stopping. */
   viaId?: string;
+  skipsVia: boolean;
 }
 
 export interface Departure extends TrainSign {

@@ -1,32 +1,27 @@
 import type { Pattern } from '../dataset/format';
-import type { Mode } from '../model';
+import type { DayType, Mode } from '../model';
+import type { Vertex } from '../shortest';
 
-/** A station, as the search sees it. */
-export interface Stop {
+/** A station, as the search sees it. Nothing in the graph belongs to one query. */
+export interface Stop extends Vertex {
   id: string;
-  index: number;
+  modeBits: number;
   changeMinutes: number;
-  walks: { to: Stop; minutes: number }[];
-  /** The ways to leave by train. */
+  /** The first of the ways to leave on foot, and by train. The others follow through `sibling`. */
+  walks: Walk | undefined;
+  leaving: Node | undefined;
+  /** Those that leave, and those where trains end. */
   nodes: Node[];
-  /** The stations one stop or one walk away, in either direction. */
-  neighbours: Stop[];
+  /** Whether a change of train is tried here. */
   hub: boolean;
-  turnback: boolean;
-  /** Shared by the stations that lie between the same hubs. Zero at a hub. */
-  stretch: number;
-  /** Of the branches that meet here, the one nearest the first station, which itself has none. */
-  branch: Branch | undefined;
-  /** The unbeaten ways of getting here, during a search. */
-  labels: Label | undefined;
 }
 
-/** A part of the network that can be entered from the first station's side only through its gate. */
-export interface Branch {
-  gate: Stop;
-  /** How many branches lie between the first station and here, this one included. */
-  depth: number;
-  open: boolean;
+export interface Walk {
+  to: Stop;
+  minutes: number;
+  /** To another station of the same operator, which between two trains would cost a second fare. */
+  endsOnly: boolean;
+  sibling: Walk | undefined;
 }
 
 /**
@@ -34,55 +29,39 @@ export interface Branch {
  * one lookup finds the next train among all of them.
  */
 export interface Node {
+  index: number;
   stop: Stop;
-  line: number;
+  lineId: string;
   modeBit: number;
   next: Node | undefined;
+  /** The first node ahead that is at a hub. */
   nextHub: Node | undefined;
-  /** The last station before `nextHub`. */
-  beforeHub: Stop;
+  sibling: Node | undefined;
   stopsLeft: number;
   /** Calls counted back from the terminus. The two differ where a train waits to change number. */
   arrivalSlot: number;
   departureSlot: number;
   /** The nodes whose `next` this is. */
   feeders: Node[];
-  /** The branch of the track to `next`. */
-  branch: Branch | undefined;
   /** The patterns that start here. */
   starting: TrainGroup[];
   /** See `departuresOf`. */
-  departures: Int32Array | undefined;
+  departures: number[] | undefined;
 }
 
 /** The trains of one pattern: numbers `first` to `first + count - 1` of the schedule. */
 export interface TrainGroup {
   pattern: Pattern;
+  dayType: DayType;
   start: Node;
   first: number;
   count: number;
 }
 
-export interface Boarding {
-  from: Label;
-  node: Node;
-  train: number;
-  time: number;
-}
-
-/** One way of being ready to board at a station, or of having arrived. */
-export interface Label {
-  stop: Stop;
-  time: number;
-  /** Lower ranks first: see `rank.ts`. */
-  rank: number;
-  /** The last ride. Missing before the first. */
-  boarding: Boarding | undefined;
-  alighted: Node | undefined;
-  /** Riding straight back to this station cannot help. */
-  cameFrom: Stop | undefined;
-  /** The next label at the same station. */
-  rival: Label | undefined;
-}
-
 export const MODE_BITS: Record<Mode, number> = { KRL: 1, MRT: 2, LRT: 4 };
+
+export function bitsOf(modes: readonly Mode[]): number {
+  let bits = 0;
+  for (let i = 0; i < modes.length; i++) bits |= MODE_BITS[modes[i]];
+  return bits;
+}

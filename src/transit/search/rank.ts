@@ -4,5 +4,5 @@ export const LEG = 1;
 export const STOP = 256;
 export const PART = STOP * 16_384;
 
-export const partsOf = (rank: number): number => Math.floor(rank / PART);
+export const partsIn = (rank: number): number => Math.floor(rank / PART);
 export const withoutLegs = (rank: number): number => rank - (rank % STOP);
