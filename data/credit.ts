@@ -15,8 +15,12 @@ export const credit: Bilingual[] = [
     id: 'Rekaman dan pembanding: Open-KRL (open-krl/pipeline, CC BY 4.0), Mqdd27/peron, MuhammadNafishZaldinanda/gtfs-lrt-jabodebek, dan transportforbandung/Gapeka-parser.',
   },
   {
-    en: 'Platforms and exits: Shiori Labs, detik, Katadata, Tirto, Republika, Kompas and Jakarta’s transport office.',
-    id: 'Peron dan pintu keluar: Shiori Labs, detik, Katadata, Tirto, Republika, Kompas, dan Dinas Perhubungan Jakarta.',
+    en: 'Tracks, exits and places: Shiori Labs, station signs, detik, Katadata, Tirto, Republika, Kompas and Jakarta’s transport office. The list of places is model-compiled.',
+    id: 'Jalur, pintu keluar, dan tempat: Shiori Labs, papan petunjuk stasiun, detik, Katadata, Tirto, Republika, Kompas, dan Dinas Perhubungan Jakarta. Daftar tempat disusun oleh model AI.',
+  },
+  {
+    en: 'Fares: the operators’ tariffs. KRL distances as captured by langitbirugm (Kaggle, CC BY-SA 4.0), read in lippbyte/smartroute-app, with figures from Shiori Labs and Gapeka-parser.',
+    id: 'Tarif: tarif resmi operator. Jarak KRL direkam oleh langitbirugm (Kaggle, CC BY-SA 4.0), dibaca dari lippbyte/smartroute-app, dilengkapi angka dari Shiori Labs dan Gapeka-parser.',
   },
   {
     en: 'The dataset is under the Open Database License (ODbL) 1.0.',

@@ -33,10 +33,7 @@ export const lines: Line[] = [
     stationIds: krl(`${CIKARANG_TRUNK} mtr mri sud sudb thb du ak kpb`),
     branches: [krl(`jng ${SENEN_SIDE}`), krl('kpb jakk')],
     oneWay: [{ stationId: 'krl-pse', towardsId: 'krl-kpb' }],
-    vias: [
-      { passingId: 'krl-mri', signedId: 'krl-mri' },
-      { passingId: 'krl-kmo', signedId: 'krl-pse' },
-    ],
+    viaIds: krl('mri pse'),
     headings: [
       { along: krl(`${CIKARANG_TRUNK} pok`), ifCallingAt: krl('pse kmo'), towardsId: 'krl-pse' },
       { along: krl(`${CIKARANG_TRUNK} mtr`), towardsId: 'krl-mri' },

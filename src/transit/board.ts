@@ -1,9 +1,7 @@
 import { dayOf, midnightOf, serviceDayOf, toServiceTime, type Day, type Minute } from './clock';
 import type { Dataset } from './dataset/open';
 import type { Departure } from './model';
-import { timeAt } from './search/trains';
-import { signOf } from './signs';
-import { workingsOf } from './workings';
+import { trainsFrom } from './trains';
 
 /** How far past each line's first train the list runs into tomorrow. */
 const FIRST_TRAINS_MINUTES = 180;
@@ -12,38 +10,15 @@ export interface BoardRow extends Departure {
   at: Minute;
 }
 
-function departuresOn(dataset: Dataset, stationId: string, serviceDay: Day): BoardRow[] {
-  const schedule = dataset.scheduleOn(serviceDay);
-  const { dayType } = schedule;
-  const station = dataset.stationIndex.get(stationId) ?? -1;
-  const rows: BoardRow[] = [];
-  for (const group of schedule.groups) {
-    if (!group.pattern.sections.some(section => section.stations.includes(station))) continue;
-    for (const { line, stationIds, firstSlot, numberOf } of workingsOf(dataset, schedule, group)) {
-      stationIds.slice(0, -1).forEach((id, call) => {
-        if (id !== stationId) return;
-        const { lineId, direction, destinationId, viaId } = signOf(line, stationIds, call);
-        for (let train = group.first; train < group.first + group.count; train++) {
-          const minutes = timeAt(schedule, train, firstSlot - call);
-          const at = midnightOf(serviceDay) + minutes;
-          const time = toServiceTime(minutes);
-          rows.push({
-            stationId,
-            lineId,
-            trainNo: numberOf(train),
-            direction,
-            destinationId,
-            viaId,
-            time,
-            dayType,
-            at,
-          });
-        }
-      });
-    }
-  }
-  return rows.sort((a, b) => a.at - b.at);
-}
+const departuresOn = (dataset: Dataset, stationId: string, serviceDay: Day): BoardRow[] =>
+  trainsFrom(dataset, stationId, serviceDay).map(({ heading, trainNo, dayType, at }) => ({
+    ...heading,
+    stationId,
+    trainNo,
+    time: toServiceTime(at - midnightOf(serviceDay)),
+    dayType,
+    at,
+  }));
 
 /** A station's departures from a time to the end of that date's service, and then tomorrow's first. */
 export function boardFrom(dataset: Dataset, stationId: string, at: Minute): BoardRow[] {

@@ -1,24 +1,44 @@
 import type { Line, TrainSign } from './model';
 
-function directionOf(line: Line, stationIds: string[], at: number): string {
-  const ahead = stationIds.slice(at + 1);
+/** The stations of a line that a train runs through between two stops in a row. */
+export function skippedBetween(line: Line, fromId: string, toId: string): string[] {
+  const path =
+    [line.stationIds, ...line.branches].find(ids => ids.includes(fromId) && ids.includes(toId)) ?? [];
+  const from = path.indexOf(fromId);
+  const to = path.indexOf(toId);
+  return path.slice(Math.min(from, to) + 1, Math.max(from, to));
+}
+
+function directionOf(line: Line, hereId: string, aheadIds: string[]): string {
   const runsAlong = (path: string[]) =>
-    path.includes(stationIds[at]) && path.indexOf(stationIds[at]) < path.indexOf(ahead[0]);
+    path.includes(hereId) && path.indexOf(hereId) < path.indexOf(aheadIds[0]);
   const heading = line.headings?.find(
-    ({ along, ifCallingAt }) => runsAlong(along) && (ifCallingAt?.some(id => ahead.includes(id)) ?? true),
+    ({ along, ifCallingAt }) => runsAlong(along) && (ifCallingAt?.some(id => aheadIds.includes(id)) ?? true),
   );
   if (heading) return heading.towardsId;
   const outward = [line.stationIds, ...line.branches].find(runsAlong);
   return outward ? outward[outward.length - 1] : line.stationIds[0];
 }
 
-/** The sign, but for its number, of a trip with these stops as it leaves the `at`th. */
-export function signOf(line: Line, stationIds: string[], at: number): Omit<TrainSign, 'trainNo'> {
-  const passed = stationIds.slice(1, -1);
+/**
+ * The sign, but for its number, of a trip that leaves a station with these stops still to make, and these
+ * stations still to run through.
+ */
+export function signOf(
+  line: Line,
+  hereId: string,
+  aheadIds: string[],
+  skippedIds: string[],
+): Omit<TrainSign, 'trainNo'> {
+  const destinationId = aheadIds[aheadIds.length - 1];
+  const viaId = line.viaIds?.find(
+    id => id !== destinationId && (aheadIds.includes(id) || skippedIds.includes(id)),
+  );
   return {
     lineId: line.id,
-    direction: directionOf(line, stationIds, at),
-    destinationId: stationIds[stationIds.length - 1],
-    viaId: line.vias?.find(via => passed.includes(via.passingId))?.signedId,
+    direction: directionOf(line, hereId, aheadIds),
+    destinationId,
+    viaId,
+    skipsVia: viaId !== undefined && !aheadIds.includes(viaId),
   };
 }

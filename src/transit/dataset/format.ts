@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { MODES } from '../model';
+import { guideSchema, trackSchema } from './guides';
 import { placeSchema } from './places';
+import { tariffSchema } from './tariffs';
 import { bilingual, date, minutes, text, texts, whole } from './values';
 import { VERSION_PATTERN } from './version';
 
@@ -28,33 +30,13 @@ export const lineSchema = v.object({
   /** Each starts at the station where it leaves the line. */
   branches: v.array(texts),
   oneWay: v.optional(v.array(v.object({ stationId: text, towardsId: text }))),
-  /** A train that runs through `passingId` is signed "via" `signedId`. */
-  vias: v.optional(v.array(v.object({ passingId: text, signedId: text }))),
+  /** A train is signed "via" the first of these that lies between it and its destination. */
+  viaIds: v.optional(texts),
   /**
    * Directions that are not simply an end of `stationIds`. The first applies whose `along` has the
    * train's station and next stop in that order, and whose `ifCallingAt` has a stop still to come.
    */
   headings: v.optional(v.array(v.object({ along: texts, ifCallingAt: v.optional(texts), towardsId: text }))),
-});
-
-/** Any train, or one of this line, in one of these directions, whose previous stop is one of these. */
-const trainMatch = v.object({
-  lineId: v.optional(text),
-  towards: v.optional(texts),
-  from: v.optional(texts),
-});
-
-/** A rider sees the steps of every guide for their change or walk, in the dataset's order. */
-export const guideSchema = v.object({
-  /** From where to where: a station twice for a change, two stations for a walk. */
-  places: v.array(v.tuple([text, text])),
-  steps: v.array(
-    v.object({
-      ...bilingual.entries,
-      /** Shown if any of these fits the trains that the rider gets off and on. Null is no train. */
-      when: v.optional(v.array(v.object({ off: v.nullish(trainMatch), on: v.nullish(trainMatch) }))),
-    }),
-  ),
 });
 
 /** One day type's trains of a pattern, in order of departure. */
@@ -108,13 +90,12 @@ export const datasetSchema = v.object({
   lines: v.array(lineSchema),
   walks: v.array(v.object({ from: index, to: index, minutes })),
   guides: v.array(guideSchema),
+  tracks: v.array(trackSchema),
+  tariffs: v.array(tariffSchema),
   patterns: v.array(pattern),
   /** The only stations where a search needs to try a change of train. */
   hubs: indexes,
-  /** Stations where riding away and coming back can beat changing on the spot. */
-  turnbacks: indexes,
 });
 
 export type DatasetFile = v.InferOutput<typeof datasetSchema>;
 export type Pattern = v.InferOutput<typeof pattern>;
-export type TrainMatch = v.InferOutput<typeof trainMatch>;

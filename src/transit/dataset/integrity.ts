@@ -6,6 +6,8 @@ import type { DatasetFile, Pattern } from './format';
 const MAX_CALLS_A_DAY = 2_000_000;
 /** Keeps the checks and the signs, which read along a train, in step with the file's size. */
 const MAX_CALLS_A_TRAIN = 250;
+/** About 30 times today's. Each can become a node of the search's graph. */
+const MAX_PATTERN_CALLS = 40_000;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const callsOf = (pattern: Pattern) => sum(pattern.sections.map(section => section.stations.length));
@@ -25,7 +27,7 @@ function faultOfIds(file: DatasetFile): string | undefined {
       line.stationIds,
       ...line.branches,
       ...(line.oneWay ?? []).map(call => [call.stationId, call.towardsId]),
-      ...(line.vias ?? []).map(via => [via.passingId, via.signedId]),
+      line.viaIds ?? [],
       ...(line.headings ?? []).flatMap(heading => [
         heading.along,
         heading.ifCallingAt ?? [],
@@ -33,7 +35,7 @@ function faultOfIds(file: DatasetFile): string | undefined {
       ]),
     ]),
     ...file.places.map(place => place.stationIds),
-    ...file.guides.flatMap(guide => guide.places),
+    ...file.guides.flatMap(guide => guide.between),
     ...matches.flatMap(match => [match.towards ?? [], match.from ?? []]),
   ].flat();
   const unknown =
@@ -41,7 +43,7 @@ function faultOfIds(file: DatasetFile): string | undefined {
     matches.find(({ lineId }) => lineId && !lineIds.has(lineId))?.lineId;
   if (unknown) return `"${unknown}" is no station or line`;
 
-  const indexed = [...file.hubs, ...file.turnbacks, ...file.walks.flatMap(walk => [walk.from, walk.to])];
+  const indexed = [...file.hubs, ...file.walks.flatMap(walk => [walk.from, walk.to])];
   if (indexed.some(station => station >= file.stations.length)) return 'a walk or a hub names no station';
   const hubs = new Set(file.hubs);
   if (file.walks.some(walk => !hubs.has(walk.from))) return 'a walk starts where no change is tried';
@@ -86,7 +88,7 @@ function faultOfPattern(
   }
 }
 
-/** Every station has a train, and one can get from the first station to each, and back. */
+/** One can get from any station that has trains to any other. A new or suspended one may have none. */
 function faultOfService(file: DatasetFile, dayType: DayType): string | undefined {
   const patterns = file.patterns.filter(pattern => pattern[dayType].gaps.length > 0);
   if (sum(patterns.map(pattern => callsOf(pattern) * pattern[dayType].gaps.length)) > MAX_CALLS_A_DAY) {
@@ -95,9 +97,8 @@ function faultOfService(file: DatasetFile, dayType: DayType): string | undefined
   const rides = patterns.flatMap(pattern =>
     pattern.sections.flatMap(({ stations }) => stations.slice(1).map((to, i) => ({ from: stations[i], to }))),
   );
-  const firstOutside = (stations: Set<number>) => file.stations.find((_, station) => !stations.has(station));
-  const unserved = firstOutside(new Set(rides.flatMap(ride => [ride.from, ride.to])));
-  if (unserved) return `no ${dayType} train stops at ${unserved.name} (${unserved.id})`;
+  const served = [...new Set(rides.flatMap(ride => [ride.from, ride.to]))].sort((a, b) => a - b);
+  if (served.length === 0) return `no train runs on a ${dayType}`;
 
   for (const [near, far] of [
     ['from', 'to'],
@@ -105,17 +106,20 @@ function faultOfService(file: DatasetFile, dayType: DayType): string | undefined
   ] as const) {
     const neighbours = file.stations.map((): number[] => []);
     for (const hop of [...rides, ...file.walks]) neighbours[hop[near]].push(hop[far]);
-    const reached = new Set([0]);
+    const reached = new Set([served[0]]);
     reached.forEach(station => neighbours[station].forEach(neighbour => reached.add(neighbour)));
-    const cutOff = firstOutside(reached);
+    const cutOff = file.stations[served.find(station => !reached.has(station)) ?? -1];
     if (cutOff) {
-      return `on a ${dayType}, ${cutOff.name} (${cutOff.id}) is cut off from ${file.stations[0].name}`;
+      return `on a ${dayType}, ${cutOff.name} (${cutOff.id}) is cut off from ${file.stations[served[0]].name}`;
     }
   }
 }
 
 /** What a schema cannot see: the first reason that this file is unsafe to plan on, if any. */
 export function faultOf(file: DatasetFile): string | undefined {
+  if (sum(file.patterns.map(callsOf)) > MAX_PATTERN_CALLS) {
+    return `its patterns have over ${MAX_PATTERN_CALLS} calls`;
+  }
   const stationsOfLine = file.lines.map(line => new Set(stationsOn(line)));
   return (
     faultOfIds(file) ??

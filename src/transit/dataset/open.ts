@@ -1,6 +1,6 @@
-import { dayTypeOf, openCalendar, type Calendar } from '../calendar';
-import type { Day } from '../clock';
-import { stationsOn, type DayType, type Line, type Station } from '../model';
+import { openCalendar, type Calendar, type DayKind } from '../calendar';
+import { stationsOn, type Line, type Station } from '../model';
+import type { Ends } from '../query';
 import { buildSchedule, type Schedule } from '../search/schedule';
 import type { DatasetFile } from './format';
 
@@ -15,11 +15,12 @@ export interface Dataset {
   stationIndex: ReadonlyMap<string, number>;
   /** Nothing where an update has removed the station. */
   findStation(id: string | undefined): Station | undefined;
+  hasEnds(ends: Ends): boolean;
   /** For ids that come from this dataset. */
   station(id: string): Station;
   line(id: string): Line;
-  /** The trains of a service day, laid out for searching when first asked for. */
-  scheduleOn(day: Day): Schedule;
+  /** The trains of a kind of day, laid out for searching when first asked for. */
+  scheduleOf(kind: DayKind): Schedule;
 }
 
 function known<T>(value: T | undefined, id: string): T {
@@ -32,7 +33,7 @@ export function openDataset(file: DatasetFile): Dataset {
   const stationIndex = new Map<string, number>();
   const stations = file.stations.map(({ id, name, lat, lon, aliases }, index): Station => {
     stationIndex.set(id, index);
-    return { id, name, lat, lon, aliases: aliases ?? [], modes: [], lineIds: [] };
+    return { id, name, lat, lon, aliases: aliases ?? [], modes: [], lineIds: [], linkedIds: [] };
   });
   const findStation = (id = '') => {
     const index = stationIndex.get(id);
@@ -46,8 +47,9 @@ export function openDataset(file: DatasetFile): Dataset {
       if (!modes.includes(line.mode)) modes.push(line.mode);
     }),
   );
+  file.walks.forEach(({ from, to }) => stations[from].linkedIds.push(stations[to].id));
   const calendar = openCalendar(file);
-  const schedules: Partial<Record<DayType, Schedule>> = {};
+  const schedules: Partial<Record<DayKind, Schedule>> = {};
 
   return {
     file,
@@ -58,15 +60,14 @@ export function openDataset(file: DatasetFile): Dataset {
     calendar,
     stationIndex,
     findStation,
+    hasEnds: ends => stationIndex.has(ends.originId) && stationIndex.has(ends.destinationId),
     station,
     line: id =>
       known(
         file.lines.find(line => line.id === id),
         id,
       ),
-    scheduleOn(day) {
-      const dayType = dayTypeOf(calendar.kindOf(day), 'KRL');
-      return (schedules[dayType] ??= buildSchedule(file, dayType));
-    },
+    scheduleOf: kind =>
+      (schedules[kind === 'holiday' ? 'weekend' : kind] ??= buildSchedule(file, stations, kind)),
   };
 }
