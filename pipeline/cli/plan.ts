@@ -6,20 +6,23 @@ import { minuteAt } from '../../src/transit/clock';
 import { openDataset } from '../../src/transit/dataset/open';
 import { MODES } from '../../src/transit/model';
 import { buildLocalDataset } from '../dataset/localDataset';
-import { readModes, readTime } from '../plan/arguments';
+import { readExtra, readModes, readTime } from '../plan/arguments';
 import { answerLine } from '../plan/batch';
-import { directions } from '../plan/directions';
+import { allJourneys, directions } from '../plan/directions';
 import { readStation } from '../plan/readStation';
 import { run } from './run';
 
 const USAGE =
-  'Usage: npm run plan -- (<from> <to> [--at 2027-01-12T07:00] [--modes KRL,MRT] [--lang en|id] | --batch) [--gtfs DIR]. Quote a name that has spaces.';
+  'Usage: npm run plan -- (<from> <to> [--at 2027-01-12T07:00 | --by 2027-01-12T08:30] [--all] [--extra 3|6] [--modes KRL,MRT] [--lang en|id] | --batch) [--gtfs DIR]. Quote a name that has spaces.';
 
 run(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       at: { type: 'string' },
+      by: { type: 'string' },
+      all: { type: 'boolean' },
+      extra: { type: 'string', default: '0' },
       modes: { type: 'string', default: MODES.join() },
       lang: { type: 'string', default: 'en' },
       gtfs: { type: 'string' },
@@ -34,7 +37,11 @@ run(async () => {
     throw new Error(`Unknown language "${values.lang}". The languages are ${LANGUAGES.join(', ')}.`);
   }
   const now = minuteAt(Date.now());
-  const at = values.at === undefined ? now : readTime(values.at, now);
+  if (values.at !== undefined && values.by !== undefined) throw new Error('Give --at or --by, not both.');
+  const time = values.by ?? values.at;
+  const at = time === undefined ? now : readTime(time, now);
+  const kind = values.by === undefined ? 'depart' : 'arrive';
+  const extra = readExtra(values.extra);
   const modes = readModes(values.modes.split(/[,;\s]+/).filter(Boolean));
 
   const { file, source } = buildLocalDataset(values.gtfs);
@@ -43,7 +50,8 @@ run(async () => {
   if (!values.batch) {
     const [originId, destinationId] = positionals.map(text => readStation(dataset, wording, text));
     if (originId === destinationId) throw new Error(wording.t('plan.sameStation'));
-    return console.log(directions(dataset, wording, { originId, destinationId, modes }, at));
+    const answer = values.all ? allJourneys : directions;
+    return console.log(answer(dataset, wording, { originId, destinationId, modes, kind, at, extra }));
   }
 
   console.error(source);

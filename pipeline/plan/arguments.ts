@@ -1,5 +1,5 @@
 import { dateOf, fromStamp, type Minute } from '../../src/transit/clock';
-import { MODES, type Mode } from '../../src/transit/model';
+import { EXTRAS, MODES, type Extra, type Mode } from '../../src/transit/model';
 
 /** Jakarta time: a date and a time, or a time alone for today. */
 export function readTime(text: string, now: Minute): Minute {
@@ -18,4 +18,20 @@ export function readModes(names: string[]): Mode[] {
     if (!mode) throw new Error(`Unknown mode ${JSON.stringify(name)}. The modes are ${MODES.join(', ')}.`);
     return mode;
   });
+}
+
+export function readNoonOf(date: string): Minute {
+  const noon = fromStamp(`${date.trim()}T12:00`);
+  if (noon === undefined) {
+    throw new Error(`Malformed day ${JSON.stringify(date)}. Write it as in 2027-01-12.`);
+  }
+  return noon;
+}
+
+export function readExtra(text: string): Extra {
+  const extra = EXTRAS.find(known => String(known) === text.trim().replace(/^\+/, ''));
+  if (extra === undefined) {
+    throw new Error(`Unknown extra time ${JSON.stringify(text)}. The minutes are ${EXTRAS.join(', ')}.`);
+  }
+  return extra;
 }

@@ -1,41 +1,72 @@
-import { journeyText, laterStartText, optionText, voiceFor, type FootText } from '../../src/i18n/journey';
+import { fullText, summaryText, tightText, transfersText } from '../../src/i18n/journey';
 import { dotted, type Wording } from '../../src/i18n/wording';
-import { dayOf, type Minute } from '../../src/transit/clock';
+import {
+  lastJourneyIn,
+  laterStart,
+  openingJourney,
+  tagOf,
+  tagsAmong,
+  unmarkedDayOf,
+} from '../../src/transit/choices';
+import { clockText, serviceDayOf } from '../../src/transit/clock';
 import type { Dataset } from '../../src/transit/dataset/open';
-import { laterStart } from '../../src/transit/otherTrips';
-import { modesNeeded, plan, type Route } from '../../src/transit/planner';
+import { dayList } from '../../src/transit/dayList';
+import { chargesOf, totalOf } from '../../src/transit/fares';
+import { itineraryOf } from '../../src/transit/itinerary';
+import { modesNeeded, plan } from '../../src/transit/planner';
+import type { Query } from '../../src/transit/query';
 
-const footLines = ({ title, badge, steps, note, ifMissed }: FootText) => [
-  `  ${dotted(title, badge.label)}`,
-  ...[...steps.map((step, i) => `${i + 1}. ${step}`), ifMissed, note].map(line => line && `    ${line}`),
-];
+/** The command line answers for any date, so no train counts as having left. */
+const LONG_AGO = 0;
 
-/** The answer to a search as plain text, in the words of the Route Result screen. */
-export function directions(dataset: Dataset, wording: Wording, route: Route, at: Minute): string {
-  const voice = voiceFor(dataset, wording, dayOf(at));
-  const { t } = voice;
-  const journeys = plan(dataset, route, at);
-  const title = `${voice.station(route.originId)} → ${voice.station(route.destinationId)}`;
-  if (journeys.length === 0) {
-    const modes = modesNeeded(dataset, route, at).join(t('route.and'));
-    return `${title}\n\n${t('route.none')}. ${modes ? t('route.needs', { modes }) : t('route.noTrains')}`;
-  }
+function noRoute(dataset: Dataset, { t }: Wording, query: Query): string {
+  const modes = modesNeeded(dataset, query).join(t('journey.and'));
+  return `${t('route.none')}. ${modes ? t('route.needs', { modes }) : t('route.noTrains')}`;
+}
+
+/** The answer to a search as plain text, in the words of the result screen. */
+export function directions(dataset: Dataset, wording: Wording, query: Query): string {
+  const { t, time } = wording;
+  const lead = openingJourney(dataset, query, LONG_AGO);
+  if (!lead) return `${wording.ends(query)}\n\n${noRoute(dataset, wording, query)}`;
+  const journeys = query.kind === 'depart' ? plan(dataset, query) : [lead];
+  const tags = tagsAmong(journeys, journeys);
   const blocks = journeys.map(journey => {
-    const text = journeyText(voice, route, journey, at);
-    const option = optionText(voice, journey, journeys[0]);
-    const later = laterStart(dataset, route, journey);
-    const offer = later && laterStartText(voice, journey, later.journey);
+    const tag = tagOf(tags, journey);
+    const later = laterStart(dataset, query, journey);
+    const isLate = query.kind === 'arrive' && journey.arrive > query.at;
     return [
-      journeys.length > 1 && `== ${dotted(option.title, option.gain)}`,
-      ...text.warnings,
-      text.sentence,
-      text.facts,
-      offer && `${offer.text} ${offer.label}.`,
-      ...text.parts.flatMap(part =>
-        part.kind === 'ride' ? part.sentences.map(line => `  ${line}`) : footLines(part),
-      ),
-      text.footnote,
+      tag && `== ${t(`route.${tag}`)}`,
+      isLate && `${t('route.tooEarly', { time: clockText(query.at) })} ${t('route.earliest')}`,
+      fullText(wording, itineraryOf(dataset, query, journey), unmarkedDayOf(query, journey, LONG_AGO)),
+      later && t('route.laterStart', { time: time(later.depart), arrive: time(later.arrive) }),
     ];
   });
-  return [title, ...blocks.map(lines => lines.filter(Boolean).join('\n'))].join('\n\n');
+  return [wording.ends(query), ...blocks.map(lines => lines.filter(Boolean).join('\n'))].join('\n\n');
+}
+
+/** The list of the query's service day, a line for each journey. A walk has none, so it gets its directions. */
+export function allJourneys(dataset: Dataset, wording: Wording, query: Query): string {
+  const { t } = wording;
+  const serviceDay = serviceDayOf(query.at);
+  const list = dayList(dataset, query, serviceDay);
+  if (list.length === 0) return directions(dataset, wording, query);
+  const last = lastJourneyIn(dataset, list, serviceDay);
+  const lines = list.map(journey => {
+    const { times, duration, shift } = summaryText(wording, journey, serviceDay);
+    const fare = totalOf(chargesOf(dataset, journey));
+    return dotted(
+      times,
+      shift,
+      duration,
+      transfersText(wording, journey),
+      tightText(wording, journey),
+      fare !== undefined && wording.rupiah(fare),
+      journey === last && t('route.last'),
+    );
+  });
+  const timetable = dataset.estimated
+    ? t('common.estimated')
+    : t(`journey.${dataset.calendar.kindOf(serviceDay)}`);
+  return [dotted(wording.ends(query), wording.date(serviceDay), timetable), '', ...lines].join('\n');
 }

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import * as common from './strings/common';
 import * as feedback from './strings/feedback';
+import * as journey from './strings/journey';
 import * as map from './strings/map';
 import * as nearest from './strings/nearest';
 import * as plan from './strings/plan';
@@ -18,6 +19,7 @@ export type Language = (typeof LANGUAGES)[number];
 const areas = {
   common,
   feedback,
+  journey,
   map,
   nearest,
   plan,

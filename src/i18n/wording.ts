@@ -1,61 +1,102 @@
+import type { TFunction } from 'i18next';
 import { i18n, type Language } from '.';
 import { calendarOf, clockText, dayOf, type Day, type Minute } from '../transit/clock';
 import type { Dataset } from '../transit/dataset/open';
 import type { Mode, Station, TrainSign } from '../transit/model';
+import type { Ends } from '../transit/query';
 
 /** LRT Jakarta is another system, so ours always goes by its full name. */
 const SYSTEM_NAMES: Record<Mode, string> = { KRL: 'KRL', MRT: 'MRT', LRT: 'LRT Jabodebek' };
+const PHRASES_KEPT = 2000;
 
 export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
+/** On Hermes one phrase costs i18next about as much as a search, and most are asked for again and again. */
+function remembering(translate: (key: string, values?: object) => string): TFunction {
+  const phrases = new Map<string, string>();
+  return ((key: string, values?: object) => {
+    const asked = values ? key + JSON.stringify(values) : key;
+    let phrase = phrases.get(asked);
+    if (phrase === undefined) {
+      if (phrases.size >= PHRASES_KEPT) phrases.clear();
+      phrases.set(asked, (phrase = translate(key, values)));
+    }
+    return phrase;
+  }) as TFunction;
+}
+
 /** How the screens and the command line name a dataset's things in one language. */
 export function createWording(language: Language, dataset: Dataset) {
-  const t = i18n.getFixedT(language);
-  const namesakeOf = (station: Station) =>
-    dataset.stations.find(other => other !== station && other.name === station.name);
-  const withMode = (station: Station) => `${station.modes.join('/')} ${station.name}`;
+  const t = remembering(i18n.getFixedT(language) as (key: string) => string);
+  const byName = new Map<string, Station[]>();
+  dataset.stations.forEach(each => byName.set(each.name, (byName.get(each.name) ?? []).concat(each)));
+  const namesakeOf = (one: Station) => byName.get(one.name)?.find(other => other !== one);
+  const withMode = (one: Station) => `${one.modes.join('/')} ${one.name}`;
+  const name = (id: string) => dataset.station(id).name;
   // i18next's own plurals need Intl.PluralRules, which Hermes lacks.
-  const counted = (
-    key: 'route.transfers' | 'route.fewer' | 'route.stops' | 'time.dayShift',
-    number: number,
-  ) => t(`${key}_${number === 1 ? 'one' : 'other'}`, { number });
+  const counted = (key: 'journey.transfers' | 'journey.stops' | 'time.dayShift', number: number) =>
+    t(`${key}_${number === 1 ? 'one' : 'other'}`, { number });
   const roughly = dataset.estimated ? '≈' : '';
+
+  function station(id: string): string {
+    const found = dataset.station(id);
+    return namesakeOf(found) ? withMode(found) : found.name;
+  }
+
+  function shortLine(id: string): string {
+    const line = dataset.line(id);
+    return (language === 'id' && line.nameId) || line.name;
+  }
+
+  function duration(total: number): string {
+    const minutes = t('time.minutes', { minutes: total % 60 });
+    if (total < 60) return minutes;
+    return t('time.hours', { hours: Math.floor(total / 60) }) + (total % 60 > 0 ? ` ${minutes}` : '');
+  }
+
+  const monthName = (month: number) => t('time.months').split(' ')[month];
+
+  function date(day: Day): string {
+    const parts = calendarOf(day);
+    return `${t('time.weekdays').split(' ')[parts.weekday]} ${parts.date} ${monthName(parts.month)}`;
+  }
 
   return {
     t,
-    /** Goes before any figure that comes from the timetable. */
+    /** Goes before any figure that comes from the timetable. Empty unless its times are estimated. */
     roughly,
     counted,
     language,
     namesakeOf,
     withMode,
-
+    /** As a sign has it. */
+    name,
     /** With its mode where two stations share the name. */
-    station(id: string): string {
-      const station = dataset.station(id);
-      return namesakeOf(station) ? withMode(station) : station.name;
-    },
+    station,
+    shortLine,
+    duration,
+    date,
+
+    ends: ({ originId, destinationId }: Ends): string => `${station(originId)} → ${station(destinationId)}`,
 
     /** For a station that is served one way only, the name of that direction. */
     onlyTowards(id: string): string | undefined {
       const call = dataset.lines.flatMap(line => line.oneWay ?? []).find(({ stationId }) => stationId === id);
-      return call && dataset.station(call.towardsId).name;
+      return call && name(call.towardsId);
     },
 
-    shortLine(id: string): string {
-      const { name, nameId = name } = dataset.line(id);
-      return language === 'id' ? nameId : name;
-    },
+    system: (mode: Mode): string => SYSTEM_NAMES[mode],
 
-    line(id: string): string {
-      return t('common.line', { system: SYSTEM_NAMES[dataset.line(id).mode], name: this.shortLine(id) });
-    },
+    line: (id: string): string =>
+      t('common.line', { system: SYSTEM_NAMES[dataset.line(id).mode], name: shortLine(id) }),
 
-    directionAndNumber: ({ direction, trainNo }: TrainSign): string =>
-      dotted(
-        t('common.towards', { station: dataset.station(direction).name }),
-        trainNo && t('common.trainNo', { number: trainNo }),
-      ),
+    towards: (direction: string): string => t('common.towards', { station: name(direction) }),
+
+    /** Where a train ends, and which way round it goes: "Bekasi via Pasar Senen (no stop there)". */
+    sign: ({ destinationId, viaId, skipsVia }: Omit<TrainSign, 'trainNo'>): string =>
+      name(destinationId) +
+      (viaId ? ` via ${name(viaId)}` : '') +
+      (skipsVia ? ` (${t('journey.noStop')})` : ''),
 
     time: (minute: Minute): string => roughly + clockText(minute),
 
@@ -65,15 +106,9 @@ export function createWording(language: Language, dataset: Dataset) {
       return days === 0 ? undefined : (days > 0 ? '+' : '−') + counted('time.dayShift', Math.abs(days));
     },
 
-    duration(total: number): string {
-      const [hours, minutes] = [Math.floor(total / 60), total % 60];
-      return [
-        hours > 0 && t('time.hours', { hours }),
-        (minutes > 0 || hours === 0) && t('time.minutes', { minutes }),
-      ]
-        .filter(Boolean)
-        .join(' ');
-    },
+    /** "in 4 min", or "now". */
+    countdown: (minutes: number): string =>
+      minutes > 0 ? t('journey.in', { duration: roughly + duration(minutes) }) : t('journey.now'),
 
     distance(metres: number): string {
       const rounded = Math.round(metres / 10) * 10;
@@ -82,14 +117,14 @@ export function createWording(language: Language, dataset: Dataset) {
         : `${(metres / 1000).toFixed(1).replace('.', t('nearest.decimalMark'))} km`;
     },
 
-    date(day: Day): string {
-      const { weekday, date, month } = calendarOf(day);
-      return `${t('time.weekdays').split(' ')[weekday]} ${date} ${t('time.months').split(' ')[month]}`;
-    },
+    rupiah: (amount: number): string =>
+      `Rp${String(amount).replace(/\B(?=(\d{3})+$)/g, t('journey.thousands'))}`,
 
-    relativeDate(day: Day, today: Day): string {
-      return [t('time.today'), t('time.tomorrow')][day - today] ?? this.date(day);
-    },
+    /** Takes "YYYY-MM". */
+    month: (month: string): string => `${monthName(Number(month.slice(5)) - 1)} ${month.slice(0, 4)}`,
+
+    relativeDate: (day: Day, today: Day): string =>
+      [t('time.today'), t('time.tomorrow')][day - today] ?? date(day),
   };
 }
 

@@ -1,61 +1,78 @@
-import { signText } from '../../transit/guidance';
-import type { OnFoot } from '../../transit/itinerary';
-import type { Voice } from './voice';
+import { LONG_WAIT, type Itinerary } from '../../transit/itinerary';
+import type { Journey } from '../../transit/journey';
+import type { Transfer } from '../../transit/model';
+import type { Onward } from '../../transit/onward';
+import type { Wording } from '../wording';
 
 export interface FootText {
-  kind: 'foot';
-  title: string;
-  /** The walk and the wait after it. */
-  minutes: number;
-  badge: { label: string; tone: 'good' | 'caution' | 'neutral' };
+  walk: string;
+  /** Between two trains: the minutes in hand, or that there are too few. */
+  wait?: string;
   steps: string[];
-  note: string;
   ifMissed?: string;
 }
 
 /** For a station without guidance. It never says to change to the line that the rider is on. */
-function plainSteps(voice: Voice, { connection, fromLineId }: OnFoot): string[] {
-  if (!connection) return [];
-  const { t, dataset } = voice;
-  const { train } = connection;
+function plainSteps({ t, line }: Wording, { fromLineId, toLineId }: Transfer): string[] {
+  if (!fromLineId || !toLineId) return [];
   return [
-    train.lineId === fromLineId
-      ? t('route.changeTrain', { sign: signText(dataset, train) })
-      : t('route.changeLine', { line: voice.line(train.lineId) }),
-    t('route.followSigns', { station: dataset.station(train.direction).name }),
+    toLineId === fromLineId ? t('journey.changeTrain') : t('journey.changeLine', { line: line(toLineId) }),
   ];
 }
 
-function badgeOf(voice: Voice, { connection, fromLineId, start, walkMinutes }: OnFoot): FootText['badge'] {
-  const { t } = voice;
-  if (!connection) {
-    return { label: t('route.arriveAt', { time: voice.markedTime(start + walkMinutes) }), tone: 'neutral' };
-  }
-  if (!fromLineId) return { label: t('route.setOff', { time: voice.markedTime(start) }), tone: 'caution' };
-  const duration = voice.roughly + voice.duration(connection.spare);
-  return connection.tight
-    ? { label: t('route.tight', { duration }), tone: 'caution' }
-    : { label: t('route.spare', { duration }), tone: 'good' };
+/** "towards Bekasi, change at Jatinegara", for a journey from its `index`th leg on. */
+export function otherWayText(
+  { t, name }: Wording,
+  { legs }: Journey,
+  direction: string,
+  index: number,
+): string {
+  const stations = legs
+    .slice(index, -1)
+    .map(leg => name(leg.toId))
+    .join(t('journey.and'));
+  return t(stations ? 'journey.wayChanging' : 'journey.wayDirect', { direction: name(direction), stations });
 }
 
-export function footText(voice: Voice, foot: OnFoot): FootText {
-  const { t, dataset } = voice;
-  const { connection } = foot;
-  const isChange = foot.stationId === foot.toStationId;
-  const steps = voice.language === 'id' ? foot.stepsId : foot.stepsEn;
-  const walkTime = t('route.walkTime', { duration: voice.duration(foot.walkMinutes) });
-  const ifMissed = connection?.ifMissed
-    ? t('route.ifMissed', { time: voice.markedTime(connection.ifMissed) })
-    : t('route.ifMissedLast');
+/** "the 08:12", and the way that it goes if that is not the rider's own. */
+export function onwardText(wording: Wording, { journey, otherWay }: Onward, index: number): string {
+  const train = wording.t('journey.theOne', { time: wording.time(journey.legs[index].depart) });
+  return otherWay ? `${train} ${otherWayText(wording, journey, otherWay, index)}` : train;
+}
+
+function ifMissedText(wording: Wording, { rides }: Itinerary, index: number): string | undefined {
+  const { t, time, roughly } = wording;
+  const { leg, connection } = rides[index];
+  const next = connection?.ifMissed;
+  if (!next) {
+    return roughly ? t('journey.mayBeLast') : t('journey.lastConnection', { time: time(leg.depart) });
+  }
+  if (!connection.tight) return undefined;
+  return t('journey.ifMissed', {
+    time: time(leg.depart),
+    next: onwardText(wording, next, index),
+    arrive: time(next.journey.arrive),
+  });
+}
+
+/** The change or walk before the `index`th ride, or after the last. */
+export function footText(wording: Wording, itinerary: Itinerary, index: number): FootText | undefined {
+  const { t, duration } = wording;
+  const { rides, lastWalk } = itinerary;
+  const transfer = index < rides.length ? rides[index].approach : lastWalk;
+  if (!transfer) return undefined;
+  const guided = wording.language === 'id' ? transfer.stepsId : transfer.stepsEn;
+  const steps = guided.length > 0 ? guided : plainSteps(wording, transfer);
+  const walk = t('journey.walk', { duration: duration(transfer.walkMinutes) });
+  const connection = rides[index]?.connection;
+  if (!connection) return { walk, steps };
+  const wait = t(connection.wait >= LONG_WAIT ? 'journey.wait' : 'journey.spare', {
+    duration: wording.roughly + duration(connection.wait),
+  });
   return {
-    kind: 'foot',
-    title: isChange
-      ? t('route.changeAt', { station: voice.station(foot.stationId) })
-      : t('route.walkTo', { station: voice.withMode(dataset.station(foot.toStationId)) }),
-    minutes: foot.walkMinutes + (connection?.spare ?? 0),
-    badge: badgeOf(voice, foot),
-    steps: steps.length > 0 ? steps : plainSteps(voice, foot),
-    note: isChange && steps.length > 0 ? `${walkTime} ${t('route.tracksChange')}` : walkTime,
-    ifMissed: connection?.tight ? ifMissed : undefined,
+    walk,
+    steps,
+    wait: connection.tight ? t('journey.tight') : wait,
+    ifMissed: ifMissedText(wording, itinerary, index),
   };
 }

@@ -1,0 +1,53 @@
+import type { Minute } from '../../transit/clock';
+import type { Itinerary, Ride } from '../../transit/itinerary';
+import type { Progress } from '../../transit/progress';
+import { dotted, type Wording } from '../wording';
+import { trackText } from './rideText';
+
+interface NextStep {
+  /** "Get off at Manggarai", without its time. */
+  step: string;
+  at: Minute;
+  detail?: string;
+}
+
+const trainOf = (wording: Wording, ride: Ride) =>
+  dotted(
+    wording.t('journey.theTrain', {
+      time: wording.time(ride.leg.depart),
+      station: wording.name(ride.sections[0].heading.direction),
+    }),
+    trackText(wording, ride),
+  );
+
+/** What the rider has to do next. */
+export function nextStepText(
+  wording: Wording,
+  { journey, rides }: Itinerary,
+  { stage, index }: Progress,
+): NextStep {
+  const { t, station } = wording;
+  if (index === rides.length) {
+    const key = stage === 'arrived' ? 'journey.dueAt' : 'journey.reach';
+    return { step: t(key, { station: station(journey.destinationId) }), at: journey.arrive };
+  }
+  const { leg, approach } = rides[index];
+  if (stage === 'before' && approach) {
+    return { step: t('journey.setOffFrom', { station: station(journey.originId) }), at: journey.depart };
+  }
+  if (stage !== 'riding') {
+    const detail = t('journey.take', { train: trainOf(wording, rides[index]) });
+    return { step: t('journey.boardAt', { station: station(leg.fromId) }), at: leg.depart, detail };
+  }
+  const following: Ride | undefined = rides[index + 1];
+  const nextId = following?.leg.fromId ?? journey.destinationId;
+  const next = dotted(
+    nextId !== leg.toId && t('journey.walkTo', { station: station(nextId) }),
+    following && trainOf(wording, following),
+  );
+  return {
+    step: t('journey.alightAt', { station: station(leg.toId) }),
+    at: leg.arrive,
+    detail: next ? t('journey.then', { next }) : undefined,
+  };
+}
