@@ -3,6 +3,7 @@
 // So each module that keeps a record is run here, before `loadRecords` reads those that exist.
 import '../features/feedback/draft';
 import '../features/feedback/outbox';
+import '../features/kept/useKept';
 import '../features/map/cache';
 import '../features/saved/useBookmarks';
 import '../features/stations/useRecentStations';

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Minute } from '../transit/clock';
-import type { Route } from '../transit/planner';
+import type { Journey } from '../transit/journey';
+import type { Query } from '../transit/query';
 
 export type TabParams = {
   Plan: undefined;
@@ -12,7 +13,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  RouteResult: Route & { at: Minute };
+  /** Without a journey, it opens on the query's own. `placeName` is where the rider is bound, beyond the station. */
+  RouteResult: { query: Query; journey?: Journey; placeName?: string };
   /** Without a time, it shows departures from now. With a line and a direction, it opens filtered to them. */
   StationTimetable: { stationId: string; at?: Minute; lineId?: string; direction?: string };
   Nearest: undefined;

@@ -16,6 +16,7 @@ export const typeScale = {
   input: { fontFamily: fonts.regular, fontSize: 16 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  step: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 17 },
   tag: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },

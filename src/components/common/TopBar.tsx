@@ -43,5 +43,5 @@ const useStyles = themedStyles(colours => ({
   },
   middle: { flex: 1, minHeight: size.bar, justifyContent: 'center', paddingVertical: space.xs },
   flush: { paddingLeft: space.m - space.xs },
-  action: { width: size.action },
+  action: { minWidth: size.action, flexDirection: 'row' },
 }));

@@ -1,4 +1,5 @@
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles, tones, useColours, type Tone } from '../../theme';
 import { Button } from './Button';
@@ -17,10 +18,11 @@ interface Props {
   tone?: Tone;
   glyph?: Glyph;
   action?: Action;
+  children?: ReactNode;
 }
 
 /** A sentence that the rider should not miss. */
-export function Notice({ text, tone = 'caution', glyph = faCircleInfo, action }: Props) {
+export function Notice({ text, tone = 'caution', glyph = faCircleInfo, action, children }: Props) {
   useAnnouncement(text);
   const styles = useStyles();
   const { ink, ground } = tones[tone];
@@ -34,6 +36,7 @@ export function Notice({ text, tone = 'caution', glyph = faCircleInfo, action }:
           {text}
         </Text>
       </Row>
+      {children}
       {action && <Button look="tinted" {...action} />}
     </Stack>
   );

@@ -2,7 +2,7 @@ import { showToast } from '../../components/common';
 import { i18n } from '../../i18n';
 import { services } from '../../services';
 import { troubleOf } from '../../store/storedStore';
-import type { Route } from '../../transit/planner';
+import type { Route } from '../../transit/query';
 import {
   BOOKMARK_LIMIT,
   BookmarksFullError,

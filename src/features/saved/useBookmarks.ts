@@ -5,7 +5,7 @@ import { soundItems, storedStore } from '../../store/storedStore';
 import { modesSchema } from '../../store/useSettings';
 import type { Dataset } from '../../transit/dataset/open';
 import { inModeOrder } from '../../transit/model';
-import type { Route } from '../../transit/planner';
+import type { Route } from '../../transit/query';
 import { defaultLabel, LABEL_LIMIT } from './label';
 
 export const BOOKMARK_LIMIT = 50;

@@ -1,43 +1,70 @@
 import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
-import { Badge, Card, Icon, NumberDot, Row, Stack, Text } from '../../../components/ui';
-import type { FootText } from '../../../i18n/journey';
-import { themedStyles } from '../../../theme';
+import { View } from 'react-native';
+import { useWording } from '../../../components/common';
+import { Icon, Text, Touch } from '../../../components/ui';
+import { footText } from '../../../i18n/journey';
+import { radius, space, themedStyles } from '../../../theme';
+import { hasLeft, progressOf } from '../../../transit/progress';
+import { isStillKept } from '../../kept';
+import type { Result } from '../result';
+import { OnwardTrains } from './OnwardTrains';
 
-export function FootCard({ foot }: { foot: FootText }) {
+/** The change or walk before a journey's `index`th ride, or after its last. */
+export function FootCard({ result, index }: { result: Result; index: number }) {
+  const wording = useWording();
   const styles = useStyles();
+  const { itinerary, now } = result;
+  const foot = footText(wording, itinerary, index);
+  if (!foot) return null;
+
+  const connection = itinerary.rides[index]?.connection;
+  const progress = progressOf(itinerary, now);
+  const isHere = progress.stage === 'onFoot' && progress.index === index && itinerary.rides.length > 0;
+  const mayBeLate = connection && hasLeft(itinerary.journey, now) && isStillKept(itinerary.journey, now);
+  const offersMoreTime = connection?.tight && !mayBeLate;
+  // Under way, the trains onward tell what missing this one costs.
+  const ifMissed = !(mayBeLate && connection.ifMissed) && foot.ifMissed !== undefined && (
+    <Text type="caption" ink="caution">
+      {foot.ifMissed}
+      {offersMoreTime && <Text type="tag" ink="accent">{` ${wording.t('route.moreTime')}\u00a0›`}</Text>}
+    </Text>
+  );
+
   return (
-    <Card style={styles.card}>
-      <Row spread wrap>
-        <Row style={styles.title}>
-          <Icon glyph={faPersonWalking} />
-          <Text type="value" role="heading">
-            {foot.title}
-          </Text>
-        </Row>
-        <Badge {...foot.badge} />
-      </Row>
-      <Stack gap="s" role="list">
-        {foot.steps.map((step, i) => (
-          <Row key={i} accessible role="listitem" style={styles.step}>
-            <NumberDot number={i + 1} />
-            <Text>{step}</Text>
-          </Row>
-        ))}
-      </Stack>
-      {foot.ifMissed !== undefined && (
-        <Text type="label" ink="caution">
-          {foot.ifMissed}
+    <View style={[styles.card, isHere && styles.here]}>
+      <View accessible style={styles.heading}>
+        <Icon glyph={faPersonWalking} ink="text" size={13} />
+        <Text type="label" style={styles.walk}>
+          {foot.walk}
         </Text>
-      )}
-      <Text type="caption" ink="quiet">
-        {foot.note}
-      </Text>
-    </Card>
+        {foot.wait !== undefined && (
+          <Text type="tag" ink={connection?.tight ? 'caution' : 'label'}>
+            {foot.wait}
+          </Text>
+        )}
+      </View>
+      {foot.steps.map((step, i) => (
+        <Text key={i} type="step" ink="label">
+          {foot.steps.length > 1 ? `${i + 1}. ${step}` : step}
+        </Text>
+      ))}
+      {offersMoreTime ? <Touch onPress={result.onEditExtra}>{ifMissed}</Touch> : ifMissed}
+      {mayBeLate && <OnwardTrains result={result} index={index} />}
+    </View>
   );
 }
 
 const useStyles = themedStyles(colours => ({
-  card: { borderColor: colours.tintBorder, backgroundColor: colours.tint },
-  title: { flexShrink: 1 },
-  step: { alignItems: 'flex-start' },
+  card: {
+    marginVertical: 2,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.tint,
+    backgroundColor: colours.tint,
+  },
+  here: { borderColor: colours.accent },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  walk: { flexGrow: 1 },
 }));

@@ -1,11 +1,11 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
-import { useTranslation } from 'react-i18next';
+import { useWording } from '../../../components/common';
 import { EmptyState } from '../../../components/ui';
 import type { Mode } from '../../../transit/model';
 
 export function NoRoute({ needed, onSwitchOn }: { needed: Mode[]; onSwitchOn(modes: Mode[]): void }) {
-  const { t } = useTranslation();
-  const modes = needed.join(t('route.and'));
+  const { t } = useWording();
+  const modes = needed.join(t('journey.and'));
   return (
     <EmptyState
       glyph={faRoute}

@@ -1,72 +1,78 @@
-import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, Row, Stack, Text } from '../../../components/ui';
-import type { JourneyText, Voice } from '../../../i18n/journey';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '../../../components/common';
+import { Card, Icon, Text, Touch } from '../../../components/ui';
+import { spokenTimes, summaryText } from '../../../i18n/journey';
 import { space } from '../../../theme';
-import { serviceDayOf, type Minute } from '../../../transit/clock';
-import type { Trips } from '../hooks/useTrips';
-import { ShareBar } from './ShareBar';
+import { unmarkedDayOf } from '../../../transit/choices';
+import { totalOf } from '../../../transit/fares';
+import { COUNTDOWN_MINUTES } from '../../../transit/progress';
+import type { Result } from '../result';
+import { DurationBar } from './DurationBar';
+import { Fares } from './Fares';
 
-interface Props {
-  voice: Voice;
-  text: JourneyText;
-  trips: Trips;
-  now: Minute;
-}
+export function SummaryCard({ query, itinerary, now }: Result) {
+  const wording = useWording();
+  const { t } = wording;
+  const [unfolded, setUnfolded] = useState(false);
+  const { journey, charges } = itinerary;
+  const { times, duration, shift, facts } = summaryText(wording, journey, unmarkedDayOf(query, journey, now));
+  const total = totalOf(charges);
+  const fare = total === undefined ? t('journey.fare') : wording.rupiah(total);
+  const minutesLeft = journey.depart - now;
+  const leavesSoon = charges.length > 0 && minutesLeft >= 0 && minutesLeft < COUNTDOWN_MINUTES;
 
-export function SummaryCard({ voice, text, trips, now }: Props) {
-  const { t } = voice;
-  const { depart, arrive, serviceDay } = trips.journey;
-  const [departMark, arriveMark] = [voice.mark(depart), voice.mark(arrive)];
-  const mark = departMark ?? (arriveMark && t('route.arriveAt', { time: arriveMark }));
   return (
-    <Card style={trips.byTrain && styles.stepped}>
-      <Stack gap="s" accessible role="group" aria-label={`${text.sentence} ${text.facts}`}>
-        <Stack>
-          <Row spread wrap style={styles.close}>
-            <Text type="title" tabular>
-              {text.times}
+    <Card style={styles.card}>
+      <View accessible role="group" aria-label={spokenTimes(wording, journey)} style={styles.line}>
+        <Text type="title" tabular>
+          {times}
+        </Text>
+        <Text type="value">{duration}</Text>
+      </View>
+      <View style={styles.line}>
+        <Text type="caption" ink="quiet" style={styles.facts}>
+          {shift !== undefined && <Text type="tag" ink="caution">{`${shift} · `}</Text>}
+          {leavesSoon && (
+            <Text
+              type="tag"
+              ink="accent"
+            >{`${t('journey.leaves', { when: wording.countdown(minutesLeft) })} · `}</Text>
+          )}
+          {facts}
+        </Text>
+        {charges.length > 0 && (
+          <Touch
+            aria-label={total === undefined ? fare : `${t('journey.fare')}: ${fare}`}
+            aria-expanded={unfolded}
+            style={styles.fare}
+            onPress={() => setUnfolded(!unfolded)}
+          >
+            <Text type="label" ink="accent">
+              {fare}
             </Text>
-            <Text type="value">{text.duration}</Text>
-          </Row>
-          <Row wrap style={styles.close}>
-            {mark !== undefined && <Badge tone="caution" label={mark} />}
-            <Text type="caption" ink="quiet">
-              {text.facts}
-            </Text>
-          </Row>
-        </Stack>
-        <ShareBar parts={text.parts} />
-      </Stack>
-      {trips.byTrain && (
-        <Row spread wrap style={styles.close}>
-          <Button
-            look="link"
-            type="tag"
-            label={`‹ ${t('route.earlier')}`}
-            aria-label={t('route.earlier')}
-            onPress={trips.showEarlier}
-          />
-          <Button
-            look="link"
-            type="tag"
-            label={t(serviceDay === serviceDayOf(now) ? 'route.lastToday' : 'route.lastThatDay')}
-            disabled={trips.isLast}
-            onPress={trips.showLast}
-          />
-          <Button
-            look="link"
-            type="tag"
-            label={`${t('route.later')} ›`}
-            aria-label={t('route.later')}
-            onPress={trips.showLater}
-          />
-        </Row>
-      )}
+            <Icon glyph={unfolded ? faChevronUp : faChevronDown} size={12} />
+          </Touch>
+        )}
+      </View>
+      <DurationBar itinerary={itinerary} />
+      {unfolded && <Fares charges={charges} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  stepped: { gap: space.xs, paddingBottom: space.xs },
-  close: { rowGap: 2 },
+  card: { gap: 2, padding: space.s + space.xs, paddingTop: space.s },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+  facts: { flexGrow: 1, flexBasis: '55%' },
+  // A full target that takes only a line's height.
+  fare: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.s },
 });

@@ -1,60 +1,92 @@
-import { useMemo } from 'react';
-import { Page, StackScreen, useWording } from '../../../components/common';
-import { voiceFor } from '../../../i18n/journey';
+import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
+import { useCallback, useState } from 'react';
+import { Share } from 'react-native';
+import { Page, showToast, StackScreen, useWording } from '../../../components/common';
+import { IconButton } from '../../../components/ui';
+import { shareText } from '../../../i18n/journey';
 import type { ScreenProps } from '../../../navigation/types';
 import { useDataset } from '../../../store/useDataset';
 import { useNow } from '../../../store/useNow';
 import { setModes } from '../../../store/usePlanForm';
-import { dayOf } from '../../../transit/clock';
+import { useSettings } from '../../../store/useSettings';
+import type { Itinerary } from '../../../transit/itinerary';
 import { inModeOrder, type Mode } from '../../../transit/model';
-import { modesNeeded } from '../../../transit/planner';
+import { modesNeeded, plan } from '../../../transit/planner';
+import { leavingAt } from '../../../transit/query';
+import type { Call } from '../../../transit/trains';
 import { BookmarkToggle } from '../../saved';
+import { ExtraTimeSheet } from '../../settings';
 import { StationGone } from '../../stations';
 import { NoRoute } from '../components/NoRoute';
-import { useTrips } from '../hooks/useTrips';
+import { useResult } from '../hooks/useResult';
 import { RouteView } from './RouteScreen.view';
 
-function Answer({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
+export function RouteScreen({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
   const wording = useWording();
+  const { t } = wording;
   const dataset = useDataset();
-  const voice = useMemo(() => voiceFor(dataset, wording, dayOf(params.at)), [dataset, wording, params.at]);
-  const trips = useTrips(voice.dataset, params, params.at);
   const now = useNow();
+  const { query, itinerary, upset, choose, ask } = useResult(params);
+  const [editsExtra, setEditsExtra] = useState(false);
+  const editExtra = useCallback(() => setEditsExtra(true), []);
+  const known = dataset.hasEnds(query);
+
+  const openStation = useCallback(
+    ({ stationId, at, heading }: Call) => {
+      const { lineId, direction } = heading();
+      navigation.navigate('StationTimetable', { stationId, at, lineId, direction });
+    },
+    [navigation],
+  );
 
   function switchOn(needed: Mode[]) {
-    const modes = inModeOrder([...params.modes, ...needed]);
+    const modes = inModeOrder([...query.modes, ...needed]);
     setModes(modes);
-    navigation.setParams({ modes });
+    ask({ ...query, modes });
   }
 
-  if (!trips) return <NoRoute needed={modesNeeded(voice.dataset, params, params.at)} onSwitchOn={switchOn} />;
-  return (
-    <RouteView
-      voice={voice}
-      route={params}
-      trips={trips}
-      now={now}
-      onSearchFromNow={() => {
-        navigation.setParams({ at: now });
-        trips.searchFrom(now);
-      }}
-      onOpenStation={({ stationId, at }) => navigation.navigate('StationTimetable', { stationId, at })}
-    />
-  );
-}
+  /** Keeps to the departure that the rider chose, or to the time that they have to arrive. */
+  function takeUpExtra() {
+    setEditsExtra(false);
+    const paced = { ...query, extra: useSettings.getState().extraMinutes };
+    if (!itinerary || paced.extra === query.extra) return;
+    const fromSameTime = leavingAt(paced, itinerary.journey.depart);
+    ask(paced, query.kind === 'depart' ? plan(dataset, fromSameTime)[0] : undefined);
+  }
 
-export function RouteScreen(props: ScreenProps<'RouteResult'>) {
-  const wording = useWording();
-  const dataset = useDataset();
-  const { params } = props.route;
-  const ends = [params.originId, params.destinationId];
-  const known = ends.every(dataset.findStation);
+  const share = (shown: Itinerary) =>
+    Share.share({ message: shareText(wording, shown) }).catch(() =>
+      showToast({ text: t('route.shareFailed'), tone: 'error' }),
+    );
+
+  const actions = known && (
+    <>
+      {itinerary && (
+        <IconButton label={t('route.share')} glyph={faShareNodes} onPress={() => share(itinerary)} />
+      )}
+      <BookmarkToggle route={query} />
+    </>
+  );
   return (
-    <StackScreen
-      title={known ? ends.map(wording.station).join(' → ') : wording.t('route.title')}
-      trailing={known && <BookmarkToggle route={params} />}
-    >
-      <Page>{known ? <Answer {...props} /> : <StationGone />}</Page>
+    <StackScreen title={known ? wording.ends(query) : t('route.title')} trailing={actions}>
+      {itinerary ? (
+        <RouteView
+          query={query}
+          itinerary={itinerary}
+          upset={upset}
+          placeName={params.placeName}
+          now={now}
+          onChoose={choose}
+          onAsk={ask}
+          onEditExtra={editExtra}
+          onOpenStation={openStation}
+        />
+      ) : (
+        <Page>
+          {known ? <NoRoute needed={modesNeeded(dataset, query)} onSwitchOn={switchOn} /> : <StationGone />}
+        </Page>
+      )}
+      {editsExtra && <ExtraTimeSheet onClose={takeUpExtra} />}
     </StackScreen>
   );
 }

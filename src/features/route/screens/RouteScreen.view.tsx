@@ -1,69 +1,45 @@
-import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
-import { useDeferredValue, useMemo } from 'react';
-import { Notice, Text } from '../../../components/ui';
-import { journeyText, laterStartText, type Voice } from '../../../i18n/journey';
-import type { Minute } from '../../../transit/clock';
-import type { Route } from '../../../transit/planner';
-import type { Call } from '../../../transit/sections';
-import { FootCard } from '../components/FootCard';
-import { Options } from '../components/Options';
-import { RideCard } from '../components/RideCard';
+import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
+import { Page, useWording } from '../../../components/common';
+import { Text } from '../../../components/ui';
+import { footnote } from '../../../i18n/journey';
+import { space } from '../../../theme';
+import { hasLeft } from '../../../transit/progress';
+import { Footer } from '../components/Footer';
+import { Hints } from '../components/Hints';
+import { NextStep } from '../components/NextStep';
 import { SummaryCard } from '../components/SummaryCard';
-import type { Trips } from '../hooks/useTrips';
+import { Timeline } from '../components/Timeline';
+import { Warnings } from '../components/Warnings';
+import { TimeWidthProvider } from '../hooks/useTimeWidth';
+import type { Result } from '../result';
 
-interface Props {
-  voice: Voice;
-  route: Route;
-  trips: Trips;
-  now: Minute;
-  onSearchFromNow(): void;
-  onOpenStation(call: Call): void;
-}
-
-export function RouteView({ voice, route, trips, now, onSearchFromNow, onOpenStation }: Props) {
-  const { t } = voice;
-  const { journey, at } = trips;
-  const text = useMemo(() => journeyText(voice, route, journey, at), [voice, route, journey, at]);
-  // The screen opens on its summary, and draws the legs while it slides in.
+export function RouteView(result: Result) {
+  const wording = useWording();
+  const { itinerary, now } = result;
+  const byTrain = itinerary.rides.length > 0;
+  // The screen opens on its summary, and draws the rest while it slides in.
   const opened = useDeferredValue(true, false);
-  const offer = trips.laterStart && laterStartText(voice, journey, trips.laterStart);
 
   return (
-    <>
-      {text.warnings.map(warning => (
-        <Notice key={warning} text={warning} />
-      ))}
-      <SummaryCard voice={voice} text={text} trips={trips} now={now} />
-      {trips.byTrain && journey.depart < now && (
-        <Notice
-          tone="error"
-          text={t('route.left')}
-          action={{ label: t('route.fromNow'), onPress: onSearchFromNow }}
-        />
-      )}
-      {trips.journeys.length > 1 && <Options voice={voice} trips={trips} />}
-      {trips.isLast && <Notice text={t('route.isLast')} />}
-      {offer && (
-        <Notice
-          tone="good"
-          glyph={faMugHot}
-          text={offer.text}
-          action={{ label: offer.label, onPress: trips.showLaterStart }}
-        />
-      )}
-      {opened &&
-        text.parts.map((part, i) =>
-          part.kind === 'ride' ? (
-            <RideCard key={i} ride={part} onOpenStation={onOpenStation} />
-          ) : (
-            <FootCard key={i} foot={part} />
-          ),
+    <TimeWidthProvider>
+      <Page contentContainerStyle={styles.column}>
+        {byTrain && hasLeft(itinerary.journey, now) && <NextStep itinerary={itinerary} now={now} />}
+        <Warnings {...result} />
+        <SummaryCard {...result} />
+        {opened && (
+          <>
+            <Hints {...result} />
+            <Timeline {...result} />
+            <Text type="caption" ink="quiet" centred>
+              {footnote(wording, itinerary)}
+            </Text>
+          </>
         )}
-      {opened && text.footnote !== undefined && (
-        <Text type="caption" ink="quiet" centred>
-          {text.footnote}
-        </Text>
-      )}
-    </>
+      </Page>
+      {opened && byTrain && <Footer {...result} />}
+    </TimeWidthProvider>
   );
 }
+
+const styles = StyleSheet.create({ column: { gap: space.s, padding: space.s + space.xs } });

@@ -2,7 +2,7 @@ import { faBookmark as faOutline } from '@fortawesome/free-regular-svg-icons/faB
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { useWording } from '../../../components/common';
 import { IconButton } from '../../../components/ui';
-import type { Route } from '../../../transit/planner';
+import type { Route } from '../../../transit/query';
 import { removeWithUndo, saveAndTell } from '../actions';
 import { bookmarkFor, useBookmarks } from '../useBookmarks';
 

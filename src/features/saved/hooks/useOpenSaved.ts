@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { showToast, useWording } from '../../../components/common';
 import { useDataset } from '../../../store/useDataset';
-import { currentMinute } from '../../../store/useNow';
-import { loadRoute } from '../../../store/usePlanForm';
+import { loadRoute, queryFor } from '../../../store/usePlanForm';
 import { reportRefusal } from '../actions';
 import { goneStations, markUsed, type Bookmark } from '../useBookmarks';
 
@@ -26,7 +25,7 @@ export function useOpenSaved() {
       markUsed(bookmark.id).catch(reportRefusal);
       loadRoute(route);
       navigation.navigate('Tabs', { screen: 'Plan' });
-      navigation.navigate('RouteResult', { ...route, at: currentMinute() });
+      navigation.navigate('RouteResult', { query: queryFor(route) });
     },
     [navigation, t],
   );

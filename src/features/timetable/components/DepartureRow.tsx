@@ -6,7 +6,6 @@ import { useDataset } from '../../../store/useDataset';
 import { radius, space, themedStyles } from '../../../theme';
 import type { BoardRow } from '../../../transit/board';
 import type { Day } from '../../../transit/clock';
-import { signText } from '../../../transit/guidance';
 
 interface Props {
   wording: Wording;
@@ -22,14 +21,19 @@ export const DepartureRow = memo(({ wording, row, askedDay, first, last }: Props
   const dataset = useDataset();
   const time = wording.time(row.at);
   const mark = wording.dayShift(row.at, askedDay);
-  const sign = signText(dataset, row);
-  const direction = wording.directionAndNumber(row);
+  const sign = wording.sign(row);
+  const direction = [
+    wording.towards(row.direction),
+    row.trainNo && t('common.trainNo', { number: row.trainNo }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Row
       wrap
       accessible
       role="group"
-      aria-label={dotted(time, mark, wording.line(row.lineId), t('route.to', { sign }), direction)}
+      aria-label={dotted(time, mark, wording.line(row.lineId), t('journey.trainTo', { sign }), direction)}
       style={[styles.row, first && styles.first, last && styles.last]}
     >
       <Text type="value" tabular>

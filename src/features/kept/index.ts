@@ -1,0 +1,2 @@
+export { KeptJourneys } from './components/KeptJourneys';
+export { forgetEnded, isStillKept, keep } from './useKept';

@@ -1,0 +1,91 @@
+import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useWording } from '../../../components/common';
+import { Button, Icon, Text, Touch } from '../../../components/ui';
+import { useDataset } from '../../../store/useDataset';
+import { space, themedStyles } from '../../../theme';
+import { unmarkedDayOf } from '../../../transit/choices';
+import { dayOf } from '../../../transit/clock';
+import { plan } from '../../../transit/planner';
+import { hasLeft, isUnderWay } from '../../../transit/progress';
+import { leavingAt } from '../../../transit/query';
+import { useDepartures } from '../hooks/useDepartures';
+import type { Result } from '../result';
+import { AllDepartures } from './AllDepartures';
+import { Strip } from './Strip';
+
+/** The other departures, under the thumb. */
+export function Footer({ query, itinerary, now, onChoose, onAsk }: Result) {
+  const { t, time } = useWording();
+  const dataset = useDataset();
+  const styles = useStyles();
+  const { journey } = itinerary;
+  const departures = useDepartures(query, journey);
+  const { last } = departures;
+  const [listsAll, setListsAll] = useState(false);
+  const fromNow = leavingAt(query, now);
+  const [next] = hasLeft(journey, now) ? plan(dataset, fromNow) : [];
+
+  return (
+    <View style={styles.footer}>
+      <View style={styles.links}>
+        <Touch style={styles.all} onPress={() => setListsAll(true)}>
+          <Icon glyph={faListUl} size={13} />
+          <Text type="tag" ink="accent">
+            {t('route.all')}
+          </Text>
+        </Touch>
+        {next ? (
+          <Button
+            look="link"
+            type="tag"
+            purpose={`next ${next.depart}`}
+            label={t(dayOf(next.depart) > dayOf(now) ? 'route.notOnItTomorrow' : 'route.notOnIt', {
+              time: time(next.depart),
+            })}
+            onPress={() => onAsk(query.kind === 'arrive' ? query : fromNow, next)}
+          />
+        ) : (
+          last && (
+            <Button
+              look="link"
+              type="tag"
+              purpose="last"
+              label={t('route.lastAt', { time: time(last.depart) })}
+              onPress={() => onChoose(last)}
+            />
+          )
+        )}
+      </View>
+      {!isUnderWay(journey, now) && (
+        <Strip
+          departures={departures}
+          unmarkedDay={unmarkedDayOf(query, journey, now)}
+          now={now}
+          onChoose={onChoose}
+        />
+      )}
+      {listsAll && (
+        <AllDepartures
+          departures={departures}
+          now={now}
+          onChoose={onChoose}
+          onClose={() => setListsAll(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  footer: { borderTopWidth: 1, borderColor: colours.border, backgroundColor: colours.card },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+    paddingHorizontal: space.s + space.xs,
+  },
+  all: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2, maxWidth: '100%' },
+}));

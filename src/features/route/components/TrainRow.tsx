@@ -1,0 +1,55 @@
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
+import { View } from 'react-native';
+import { LineChip } from '../../../components/common';
+import { Icon, Text, Touch } from '../../../components/ui';
+import type { SectionText } from '../../../i18n/journey';
+import { dotted } from '../../../i18n/wording';
+import { radius, space, themedStyles } from '../../../theme';
+import type { Line } from '../../../transit/model';
+
+interface Props {
+  line: Line;
+  text: SectionText;
+  warnings: string[];
+  /** Missing where there is no stop on the way. */
+  unfolded?: boolean;
+  onToggle(): void;
+}
+
+export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
+  const styles = useStyles();
+  const folds = unfolded !== undefined;
+  const Box = folds ? Touch : View;
+  return (
+    <>
+      <Box accessible aria-expanded={unfolded} style={styles.row} onPress={folds ? onToggle : undefined}>
+        <LineChip line={line} />
+        <View style={styles.words}>
+          <Text type="label">{text.direction}</Text>
+          <Text type="caption" ink="quiet">
+            {dotted(text.line, text.train, text.length)}
+          </Text>
+        </View>
+        {folds && <Icon glyph={unfolded ? faChevronUp : faChevronDown} size={12} />}
+      </Box>
+      {warnings.map(warning => (
+        <Text key={warning} type="caption" ink="caution" style={styles.warning}>
+          {warning}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingBottom: 2 },
+  words: { flex: 1 },
+  warning: {
+    marginVertical: 2,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.badge,
+    backgroundColor: colours.cautionGround,
+  },
+}));

@@ -1,0 +1,28 @@
+import { LONG_WAIT, type Itinerary, type Ride } from '../../transit/itinerary';
+
+/** A stretch of the duration bar. */
+export type Span = { minutes: number } & (
+  { kind: 'ride'; lineId: string } | { kind: 'walk' | 'tight' | 'wait' }
+);
+
+function spansBefore({ approach, connection }: Ride): Span[] {
+  if (!approach) return [];
+  const { wait = 0, tight = false } = connection ?? {};
+  if (wait < LONG_WAIT) return [{ kind: tight ? 'tight' : 'walk', minutes: approach.walkMinutes + wait }];
+  return [
+    { kind: 'walk', minutes: approach.walkMinutes },
+    { kind: 'wait', minutes: wait },
+  ];
+}
+
+const spansAboard = ({ sections }: Ride) =>
+  sections.map(({ calls, heading }): Span => ({
+    kind: 'ride',
+    lineId: heading.lineId,
+    minutes: calls[calls.length - 1].at - calls[0].at,
+  }));
+
+export const spansOf = ({ rides, lastWalk }: Itinerary): Span[] =>
+  rides
+    .flatMap(ride => spansBefore(ride).concat(spansAboard(ride)))
+    .concat(lastWalk ? { kind: 'walk', minutes: lastWalk.walkMinutes } : []);
