@@ -40,6 +40,6 @@ it('keeps one that stays until it is closed', () => {
   show('a', { subject: 'a', action, stays: true });
   wait(600_000);
   expect(shown()).toBe('a');
-  fireEvent.press(screen.getByLabelText('Close'));
+  fireEvent.press(screen.getByText('Close'));
   expect(shown()).toBe('');
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Modal, Platform, TextInput } from 'react-native';
+import { Keyboard, Modal, Platform, TextInput } from 'react-native';
 import { renderPart } from '../../../dev/testing/renderPart';
 import { Dialog, Sheet } from '../modals';
 import { Field } from '../ui';
@@ -53,4 +53,17 @@ it('tells of a sheet’s closing once, after it has slid out', async () => {
   expect(onClose).not.toHaveBeenCalled();
   await wait(1000);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('puts the keyboard away at the first tap on the scrim, and closes at the next', () => {
+  const dismiss = { label: 'Cancel', onPress: jest.fn() };
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true).mockReturnValueOnce(false);
+  const putAway = jest.spyOn(Keyboard, 'dismiss');
+  renderPart(<Dialog title="Rename" confirm={confirm} dismiss={dismiss} />);
+  function tapScrim() {
+    fireEvent.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
+    return [putAway.mock.calls.length, dismiss.onPress.mock.calls.length];
+  }
+  expect(tapScrim()).toEqual([1, 0]);
+  expect(tapScrim()).toEqual([1, 1]);
 });

@@ -1,23 +1,22 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useDataset } from '../../store/useDataset';
-import { inkOn, size } from '../../theme';
+import { inkOn, size, typeScale } from '../../theme';
 import type { Line, Station } from '../../transit/model';
-import { Row, Text } from '../ui';
+import { Row } from '../ui';
+
+// A browser does not stretch an SVG between its insets. Yoga does, and would get a percentage wrong: it takes an
+// absolute child's from the room offered to the parent, not from the parent's size.
+const WHOLE = Platform.select({ web: '100%' });
 
 /** Always with its letters, since several lines share a hue. Text beside it names the line aloud. */
 export const LineChip = memo(({ line }: { line: Line }) => (
   <View aria-hidden style={styles.chip}>
-    {/* Yoga takes an absolute child's percentages from the room offered to its parent, so a view gives them a box. */}
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Rect width="100%" height="100%" rx={size.chip / 2} fill={line.colour} />
-      </Svg>
-    </View>
-    <Text type="tag" style={{ color: inkOn(line.colour) }}>
-      {line.code}
-    </Text>
+    <Svg style={StyleSheet.absoluteFill} width={WHOLE} height={WHOLE}>
+      <Rect width="100%" height="100%" rx={size.chip / 2} fill={line.colour} />
+    </Svg>
+    <Text style={[styles.letters, { color: inkOn(line.colour) }]}>{line.code}</Text>
   </View>
 ));
 
@@ -40,4 +39,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  letters: typeScale.tag,
 });

@@ -1,13 +1,12 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { floating, MOTION_MS, size, space, themedStyles } from '../../theme';
-import { Button, Card, Icon, IconButton, Stack, Text } from '../ui';
+import { Button, Card, Icon, Row, Stack, Text } from '../ui';
 import { closeToast, useToasts, type PendingToast } from './useToasts';
 import { useWording } from './useWording';
 
@@ -15,11 +14,14 @@ const READING_MS = 3500;
 const DECIDING_MS = 7000;
 /** Older ones wait, and their time starts again when they come back into view. */
 const SHOWN_AT_ONCE = 3;
+/** In dp at the usual text size. With less room, the button goes under the words. */
+const LEAST_FOR_WORDS = 160;
 
 function ToastCard({ toast }: { toast: PendingToast }) {
   const { text, tone = 'good', action, stays } = toast;
   const { t } = useWording();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const lifetime = action || tone === 'error' ? DECIDING_MS : READING_MS;
   useEffect(() => {
     if (toast.stays) return;
@@ -31,20 +33,17 @@ function ToastCard({ toast }: { toast: PendingToast }) {
     closeToast(toast);
     action?.onPress();
   }
-  const button = action && <Button look="link" label={action.label} accessibilityHint={text} onPress={act} />;
 
   return (
     <Card role="status" style={styles.toast}>
-      <Icon glyph={tone === 'good' ? faCircleCheck : faCircleExclamation} ink={tone} size={18} />
-      <Stack fill style={styles.words}>
-        <Text type="label">{text}</Text>
-        {stays && button}
-      </Stack>
-      {stays ? (
-        <IconButton label={t('common.close')} glyph={faXmark} onPress={() => closeToast(toast)} />
-      ) : (
-        button
-      )}
+      <Row style={[styles.words, stays ? styles.wholeLine : { flexBasis: LEAST_FOR_WORDS * fontScale }]}>
+        <Icon glyph={tone === 'good' ? faCircleCheck : faCircleExclamation} ink={tone} size={18} />
+        <Stack fill>
+          <Text type="label">{text}</Text>
+        </Stack>
+      </Row>
+      {stays && <Button look="link" label={t('common.close')} onPress={() => closeToast(toast)} />}
+      {action && <Button look="link" label={action.label} accessibilityHint={text} onPress={act} />}
     </Card>
   );
 }
@@ -81,12 +80,18 @@ const useStyles = themedStyles(() => ({
   toast: {
     ...floating,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    columnGap: space.m,
     alignSelf: 'stretch',
     minHeight: size.bar,
     marginTop: space.s,
     marginHorizontal: space.m,
     paddingVertical: space.xs,
   },
-  words: { alignItems: 'flex-start', paddingVertical: space.xs },
+  wholeLine: { flexBasis: '100%' },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.s },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -28,7 +29,8 @@ interface Props {
 export function Overlay({ title, onClose, presence, style, children }: Props) {
   const styles = useStyles();
   const { focused, onShow } = useWindowFocus();
-  const pressScrim = useTapGuard(onClose);
+  // A tap outside a field is how a rider puts the keyboard away, and must not cost them what they typed.
+  const pressScrim = useTapGuard(() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose()));
   const fading = useAnimatedStyle(() => ({ opacity: presence?.get() ?? 1 }));
   return (
     <Modal

@@ -98,7 +98,7 @@ const useStyles = themedStyles(colours => ({
     borderRadius: radius.pill,
     backgroundColor: colours.border,
   },
-  header: { paddingLeft: space.m, paddingRight: space.xs, paddingBottom: space.xs },
+  header: { paddingLeft: space.m, paddingRight: space.xs, paddingBottom: space.s },
   body: { gap: space.s + space.xs, paddingHorizontal: space.m },
   footer: { gap: space.s, paddingHorizontal: space.m, paddingTop: space.s },
 }));

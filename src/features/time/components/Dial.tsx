@@ -53,6 +53,7 @@ export function Dial({ label, onPoint, onSlide, onStep, ...face }: Props) {
     onTurn(next);
   }
   const drag = usePanGesture({
+    enabled: !isNew,
     minDistance: 0,
     runOnJS: true,
     onBegin: touch => follow(touch, onPoint),
