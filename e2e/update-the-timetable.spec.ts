@@ -40,7 +40,7 @@ test('a newer dataset reaches the open screens, and is there after a restart off
   await openSettings(app);
   await app.tap('Check for updates');
   await expect(app.text('You have the latest timetable.')).toBeVisible();
-  await expect(app.text('Last checked Tue 12 Jan, 06:30 WIB')).toBeVisible();
+  await expect(app.text('Last checked Tue 12 Jan 2027, 06:30 WIB')).toBeVisible();
   expect(server.requests.join()).not.toContain('dataset');
 
   server.set({ datasetRelease: 1 });

@@ -128,7 +128,7 @@ export class NetworkedPhone {
     const start = require('../../src/app/start');
     const { useDataset } = require('../../src/store/useDataset');
     const { checkForUpdates } = require('../../src/features/updates/check');
-    const { clearMap, downloadMap } = require('../../src/features/map/download');
+    const { clearMap, downloadMap, syncMap } = require('../../src/features/map/download');
     await start.restoreState();
     await pass();
     return {
@@ -142,6 +142,7 @@ export class NetworkedPhone {
       ...require('../../src/features/updates/meta'),
       dataset: useDataset.getState,
       clearMap,
+      syncMap,
       askForMap: () => downloadMap(host),
       check: () => checkForUpdates(host),
     };

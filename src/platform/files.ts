@@ -1,3 +1,4 @@
+import { decode } from 'js-base64';
 import RNFS from 'react-native-fs';
 import type { Files } from '../services/files';
 import { TIMEOUT_MS } from '../services/network';
@@ -8,9 +9,6 @@ const folder = `${RNFS.DocumentDirectoryPath}/downloads`;
 const pathOf = (name: string) => `${folder}/${name}`;
 // Apple asks that what can be downloaded again stays out of backups.
 const makeFolder = () => RNFS.mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
-
-/** Decodes UTF-8 with Hermes's built-ins. The library does it in JavaScript, which would slow each launch. */
-const textOf = (base64: string) => decodeURIComponent(escape(atob(base64)));
 
 export const files: Files = {
   list: () => makeFolder().then(() => RNFS.readdir(folder)),
@@ -32,6 +30,7 @@ export const files: Files = {
   uriOf: async name => `file://${pathOf(name)}`,
   sizeOf: async name => (await RNFS.stat(pathOf(name))).size,
   sha256Of: name => RNFS.hash(pathOf(name), 'sha256'),
-  readText: name => RNFS.readFile(pathOf(name), 'base64').then(textOf),
+  // The library's own 'utf8' goes byte by byte in JavaScript, which would slow each launch.
+  readText: name => RNFS.readFile(pathOf(name), 'base64').then(decode),
   remove: name => RNFS.unlink(pathOf(name)),
 };

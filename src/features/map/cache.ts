@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { services } from '../../services';
+import { failuresSchema } from '../../services/backOff';
 import { discard, isIntact } from '../../services/downloads';
-import { timestampSchema } from '../../services/waits';
 import { keepIfRoom } from '../../store/keepIfRoom';
 import { storedStore } from '../../store/storedStore';
 import { versionSchema } from '../../transit/dataset/format';
@@ -21,8 +21,8 @@ const recordSchema = v.object({
   map: v.optional(mapSchema),
   /** What the host had when last asked. */
   hostedVersion: v.optional(versionSchema),
-  /** When a download last used up its tries. */
-  failedAt: v.optional(timestampSchema),
+  /** Of downloads that used up their retries. */
+  failures: failuresSchema,
   /** The rider removed the map, so it comes back only when they ask for it. */
   cleared: v.boolean(),
 });
@@ -59,7 +59,7 @@ export async function findStoredMap(): Promise<void> {
 /** Switches to another map. The old file goes only once the record no longer names it. */
 export async function storeMap(map: MapFile) {
   const replaced = useStoredMap.getState().map;
-  await useStoredMap.commit(() => ({ map, failedAt: undefined }));
+  await useStoredMap.commit(() => ({ map, failures: undefined }));
   await findStoredMap();
   if (replaced) await discard(replaced.localPath);
 }

@@ -1,7 +1,7 @@
-import { services, timestamp } from '../../services';
+import { services } from '../../services';
 import { attempt } from '../../services/attempt';
+import { countOf, isBackingOff, oneMore } from '../../services/backOff';
 import type { DatasetHost } from '../../services/datasetHost';
-import { DAY_MS, waitLeft } from '../../services/waits';
 import { keepIfRoom } from '../../store/keepIfRoom';
 import { findStoredMap, removeMap, useMapCache, useStoredMap } from './cache';
 import { fetchMap } from './fetchMap';
@@ -35,7 +35,7 @@ async function fetchWithRetries(
     await pause(waits[0], cancelled);
     return fetchWithRetries(host, cancelled, waits.slice(1));
   }
-  if (ending === 'failed') keepIfRoom(useStoredMap, { failedAt: timestamp() });
+  if (ending === 'failed') keepIfRoom(useStoredMap, { failures: oneMore(useStoredMap.getState().failures) });
   useMapCache.setState({ download: ending === 'downloaded' ? 'none' : ending });
   return ending;
 }
@@ -61,18 +61,19 @@ export function downloadMap(host: DatasetHost): Promise<Ending> {
 
 export const clearMap = () => cancelDownload().then(removeMap);
 
-function isWanted(evenIfCleared: boolean): boolean {
+function isWanted(onScreen: boolean): boolean {
   const { cached, download } = useMapCache.getState();
-  const { hostedVersion, failedAt, cleared } = useStoredMap.getState();
-  if (!cached) return evenIfCleared || !cleared;
+  const { hostedVersion, failures, cleared } = useStoredMap.getState();
   const waitsForNetwork = download === 'offline';
-  // The stored map will do, so a new one that fails is not worth the rider's data at each reconnection.
-  return waitsForNetwork || (hostedVersion !== cached.version && waitLeft(failedAt, DAY_MS) === 0);
+  if (waitsForNetwork) return true;
+  // A first failure may have been a tunnel.
+  const mayTry = countOf(failures) < 2 || !isBackingOff(failures);
+  return cached ? mayTry && hostedVersion !== cached.version : onScreen || (mayTry && !cleared);
 }
 
 /** Downloads the map if it is missing, or if the host is known to have another. */
-export async function syncMap({ evenIfCleared = false } = {}) {
+export async function syncMap({ onScreen = false } = {}) {
   await findStoredMap();
   const { datasetHost } = services();
-  if (datasetHost && isWanted(evenIfCleared)) await (current?.ending ?? downloadMap(datasetHost));
+  if (datasetHost && isWanted(onScreen)) await (current?.ending ?? downloadMap(datasetHost));
 }

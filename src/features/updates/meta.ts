@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { failuresSchema } from '../../services/backOff';
 import { timestampSchema } from '../../services/waits';
 import { storedStore } from '../../store/storedStore';
 import { versionSchema } from '../../transit/dataset/format';
@@ -20,8 +21,8 @@ const metaSchema = v.object({
   /** The last check that succeeded, and what the host had then. */
   lastCheckedAt: v.optional(timestampSchema),
   hosted: v.optional(v.pick(manifestSchema, ['version', 'confirmedOn'])),
-  /** The checks that have failed since, with the time of the last and the app that made them. */
-  failures: v.optional(v.object({ count: v.number(), at: timestampSchema, appVersion: v.string() })),
+  /** Of the checks since. */
+  failures: failuresSchema,
 });
 export type DatasetMeta = v.InferOutput<typeof metaSchema>;
 

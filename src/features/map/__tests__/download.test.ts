@@ -37,7 +37,7 @@ test('it retries after 2, 4 and 8 s, and again when the network returns', async 
   expect(cache().cached.version).toBe(BUNDLED);
 });
 
-test('a newer map replaces the old one only when it has arrived whole, and one that fails waits a day', async () => {
+test('a newer map replaces the old one only when it has arrived whole, after a restart too', async () => {
   const app = await phone.open();
   const old = phone.files('map');
   phone.publish(BUNDLED, { mapVersion: NEWER });
@@ -47,9 +47,6 @@ test('a newer map replaces the old one only when it has arrived whole, and one t
   expect(phone.files('map')).toEqual(old);
 
   phone.faults = {};
-  await phone.reconnect();
-  expect((await open())().cached.version).toBe(BUNDLED);
-  phone.now += 24 * 3_600_000;
   expect((await open())().cached.version).toBe(NEWER);
   expect(phone.files('map')).toEqual([expect.stringContaining(NEWER)]);
 });
@@ -60,6 +57,21 @@ test('a map over 4,096 px a side is refused', async () => {
   await pass(60_000);
   expect(cache()).toMatchObject({ download: 'failed', cached: null });
   expect(phone.disk.size).toBe(0);
+});
+
+test('a bad map is not fetched at every reconnection and launch, but at once for the Map tab', async () => {
+  phone.mapWidth = 4097;
+  let app;
+  for (let launch = 0; launch < 3; launch++) {
+    app = await phone.open();
+    await pass(60_000);
+    await phone.reconnect();
+    await pass(60_000);
+  }
+  expect(phone.asked('map')).toBe(8);
+  phone.mapWidth = 4096;
+  await app.syncMap({ onScreen: true });
+  expect(app.useMapCache.getState().cached.version).toBe(BUNDLED);
 });
 
 test('a damaged file does not count as cached, and is fetched again', async () => {

@@ -12,7 +12,7 @@ export function MapScreen() {
   // Not focus, which also comes on the way back from clearing the map in Settings.
   const chosen = useNavigationState(tabs => tabs.routes[tabs.index].name === 'Map');
   useEffect(() => {
-    if (chosen) syncMap({ evenIfCleared: true });
+    if (chosen) syncMap({ onScreen: true });
   }, [chosen]);
 
   return (

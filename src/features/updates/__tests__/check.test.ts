@@ -168,6 +168,8 @@ describe('the weekly check', () => {
   test('asks once for a newer app, which does not wait out the older one’s failure', async () => {
     phone.publish(NEWER, { format: datasetFile.format + 1 });
     await phone.foreground();
+    phone.now += WEEK_MS;
+    await phone.foreground();
     await phone.open();
     expect(phone.toasts).toEqual([expect.stringContaining('Update the Sambung app')]);
 

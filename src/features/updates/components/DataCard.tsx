@@ -9,6 +9,7 @@ import { checkForUpdates } from '../check';
 import { useDownloadLost } from '../install';
 import { useDatasetMeta } from '../meta';
 import { useChecks } from '../outcome';
+import { yearOf } from '../yearOf';
 import { OutcomeNotice } from './OutcomeNotice';
 import { SwitchRow } from './SwitchRow';
 
@@ -48,7 +49,11 @@ export function DataCard() {
       )}
       <Text type="caption" ink="quiet">
         {checked
-          ? t('updates.lastChecked', { date: date(dayOf(checked)), time: clockText(checked) })
+          ? t('updates.lastChecked', {
+              date: date(dayOf(checked)),
+              year: yearOf(dayOf(checked)),
+              time: clockText(checked),
+            })
           : t('updates.neverChecked')}
       </Text>
       {downloadLost && <Notice text={t('updates.lost')} />}

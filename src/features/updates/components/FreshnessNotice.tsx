@@ -3,14 +3,13 @@ import { Notice } from '../../../components/ui';
 import { services } from '../../../services';
 import { useDataset } from '../../../store/useDataset';
 import { useNow } from '../../../store/useNow';
-import { dateOf, dayOf, midnightOf, type Day } from '../../../transit/clock';
+import { dayOf, type Day } from '../../../transit/clock';
 import { checkForUpdates } from '../check';
 import { staleSince } from '../freshness';
 import { useDownloadLost } from '../install';
 import { useDatasetMeta } from '../meta';
 import { tellOutcome, useChecks } from '../outcome';
-
-const yearOf = (day: Day) => dateOf(midnightOf(day)).slice(0, 4);
+import { yearOf } from '../yearOf';
 
 /** Says why the times of a service day may be wrong, with a way to check. Usually it draws nothing. */
 export function FreshnessNotice({ serviceDay }: { serviceDay: Day }) {
@@ -22,7 +21,7 @@ export function FreshnessNotice({ serviceDay }: { serviceDay: Day }) {
 
   const doubts = [
     downloadLost && t('updates.lost'),
-    stale !== undefined && t('updates.stale', { date: `${date(stale)} ${yearOf(stale)}` }),
+    stale !== undefined && t('updates.stale', { date: date(stale), year: yearOf(stale) }),
     serviceDay > dataset.calendar.lastListedDay && t('updates.holidaysUnknown', { year: yearOf(serviceDay) }),
   ].filter(Boolean);
   if (doubts.length === 0) return null;
