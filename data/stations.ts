@@ -6,7 +6,7 @@ type Row = [id: string, name: string, lat: number, lon: number, ...aliases: stri
 /** An id is for ever: bookmarks hold it, so it does not follow a name or an operator's code. */
 export const stationRows: Row[] = [
   // KRL Bogor line
-  ['krl-jakk', 'Jakarta Kota', -6.13758, 106.81462, 'Beos', 'Kota Tua', 'Kota'],
+  ['krl-jakk', 'Jakarta Kota', -6.13758, 106.81462, 'Beos', 'Jakkot', 'Kota'],
   ['krl-jay', 'Jayakarta', -6.1413, 106.82313],
   ['krl-mgb', 'Mangga Besar', -6.1498, 106.82698],
   ['krl-sw', 'Sawah Besar', -6.16067, 106.82765],
@@ -95,7 +95,15 @@ export const stationRows: Row[] = [
   ['krl-jis', 'Jakarta International Stadium', -6.12282, 106.86136, 'JIS'],
   ['krl-tpk', 'Tanjung Priok', -6.11069, 106.8815, 'Tanjung Priuk'],
   // MRT
-  ['mrt-lbb', 'Lebak Bulus', -6.28927, 106.77494, 'Lebak Bulus Bank Syariah Indonesia', 'Lebak Bulus Grab'],
+  [
+    'mrt-lbb',
+    'Lebak Bulus',
+    -6.28927,
+    106.77494,
+    'Lebak Bulus Bank Syariah Indonesia',
+    'Lebak Bulus BSI',
+    'Lebak Bulus Grab',
+  ],
   ['mrt-ftm', 'Fatmawati', -6.29245, 106.79246, 'Fatmawati Indomaret'],
   ['mrt-cpr', 'Cipete Raya', -6.27836, 106.79732, 'Cipete Raya TUKU'],
   ['mrt-hjn', 'Haji Nawi', -6.26669, 106.79733],
@@ -109,7 +117,7 @@ export const stationRows: Row[] = [
   ['mrt-dka', 'Dukuh Atas', -6.2008, 106.82279, 'Dukuh Atas BNI'],
   ['mrt-bhi', 'Bundaran HI', -6.19186, 106.82301, 'HI', 'Bundaran HI Bank Jakarta'],
   // LRT Jabodebek
-  ['lrt-dka', 'Dukuh Atas', -6.20483, 106.82553, 'Dukuh Atas Bank Syariah Indonesia'],
+  ['lrt-dka', 'Dukuh Atas', -6.20483, 106.82553, 'Dukuh Atas Bank Syariah Indonesia', 'Dukuh Atas BSI'],
   ['lrt-set', 'Setiabudi', -6.20932, 106.83023],
   ['lrt-ras', 'Rasuna Said', -6.22161, 106.83224],
   ['lrt-kua', 'Kuningan', -6.22877, 106.8332],

@@ -5,6 +5,7 @@ const SHORT_FORMS = new Map([
   ['tanah', ['tn']],
   ['pondok', ['pd']],
   ['universitas', ['univ']],
+  ['jakarta', ['jkt']],
   ['1', ['i']],
   ['2', ['ii']],
 ]);

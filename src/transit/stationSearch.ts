@@ -1,91 +1,142 @@
 import type { Dataset } from './dataset/open';
-import { MODES, type Station } from './model';
-import { isOneSlipFrom, spellingsOf, wordsOf } from './spelling';
+import type { Place } from './dataset/places';
+import { MODES, stationsOn, type Line, type Mode, type Station } from './model';
+import {
+  anyPart,
+  beginning,
+  fitting,
+  laterWord,
+  named,
+  slipInBeginning,
+  slipInLaterWord,
+  slipInWhole,
+  whole,
+  type Fit,
+  type Named,
+} from './nameMatching';
+import { oncePer } from './once';
+import { wordsOf } from './spelling';
 
-/** Shorter than this, a slip would match half the network. */
-const SLIP_MIN_LETTERS = 3;
-const FILLERS = ['st', 'station', 'jabodebek'];
+export const LONGEST_QUERY = 60;
+/** With fewer letters, a guess would fit half the network, and a station's code would pass for a slip. */
+const GUESS_MIN_LETTERS = 4;
+/** With fewer, part of a name finds only stations. */
+const PLACE_MIN_LETTERS = 2;
+const FILLERS = ['st', 'stasiun', 'station', 'jabodebek'];
+const LINE_WORDS = ['line', 'lin', 'jalur'];
 
-export interface StationMatch {
-  station: Station;
-  /** Lower is better, and equal scores are equally likely. */
-  score: number;
-  /** The unserved station that the rider asked for. */
-  insteadOf?: string;
+/** One station, or a place or a line with its stations. */
+interface Subject {
+  stations: Station[];
+  place?: Place;
+  line?: Line;
 }
 
-/** One spelling of one name, without spaces. `tails` start at its second word, its third, and so on. */
-interface Key {
-  whole: string;
-  tails: string[];
-  isAlias: boolean;
+export interface Match extends Subject, Fit {
+  /** Why this is not what was typed: a letter is off, or a word was set aside. */
+  guess?: 'slip' | 'word';
 }
-type Test = (key: Key, typed: string) => boolean;
 
-const equals = (target: string, typed: string) => target === typed;
-const starts = (target: string, typed: string) => target.startsWith(typed);
+type Index = Record<'stations' | 'places' | 'lines', Named<Subject>[]> & { mode?: Mode };
 
-/** Both lists are best first. */
-const AS_TYPED: Test[] = [
-  (key, typed) => key.whole === typed,
-  (key, typed) => key.whole.startsWith(typed),
-  (key, typed) => key.tails.some(tail => tail.startsWith(typed)),
-  (key, typed) => !key.isAlias && key.whole.includes(typed),
-];
-const WITH_A_SLIP: Test[] = [
-  (key, typed) => isOneSlipFrom(typed, key.whole, equals),
-  (key, typed) => isOneSlipFrom(typed, key.whole, starts),
-  (key, typed) => key.tails.some(tail => isOneSlipFrom(typed, tail, starts)),
-];
+/** A KRL station's id ends in the code that its operator and its riders use. */
+const codeOf = ({ id, modes }: Station) =>
+  modes.includes('KRL') ? id.slice(id.indexOf('-') + 1).toUpperCase() : undefined;
 
-const keysOf = (names: string[]): Key[] =>
-  names.flatMap(spellingsOf).map((words, i) => ({
-    whole: words.join(''),
-    tails: words.slice(1).map((_, from) => words.slice(from + 1).join('')),
-    isAlias: i > 0,
-  }));
+const indexOf = (dataset: Dataset): Index => ({
+  stations: dataset.stations.map(station => named({ stations: [station] }, station, codeOf(station))),
+  places: dataset.file.places.map(place =>
+    named({ place, stations: place.stationIds.map(dataset.station) }, place),
+  ),
+  lines: dataset.lines.map(line => named({ line, stations: stationsOn(line).map(dataset.station) }, line)),
+});
 
-/** Makes the search for a dataset's stations. It gives the matches for what a rider typed, best first. */
-export function createStationSearch(dataset: Dataset): (query: string) => StationMatch[] {
-  const entries = [
-    ...dataset.stations.map(station => ({
-      station,
-      insteadOf: undefined,
-      keys: keysOf([station.name, ...station.aliases]),
-    })),
-    ...dataset.file.places.flatMap(({ name, stationIds }) =>
-      stationIds.map(id => ({ station: dataset.station(id), insteadOf: name, keys: keysOf([name]) })),
-    ),
-  ];
+function narrowed(index: Index, mode: Mode): Index {
+  const within = (entries: Named<Subject>[]) =>
+    entries.flatMap(({ thing, keys }) => {
+      const stations = thing.stations.filter(station => station.modes.includes(mode));
+      return stations.length > 0 ? { thing: { ...thing, stations }, keys } : [];
+    });
+  return { mode, stations: within(index.stations), places: within(index.places), lines: within(index.lines) };
+}
 
-  return query => {
-    const words = wordsOf(query);
-    const mode = MODES.find(name => words.includes(name.toLowerCase()));
-    const typed = words
-      .filter(word => word !== mode?.toLowerCase() && !FILLERS.includes(word))
-      .join('')
-      .replace(/^stasiun/, '');
-    const candidates = entries.filter(({ station }) => !mode || station.modes.includes(mode));
+const linesFor = (index: Index, typed: string) => fitting(index.lines, [whole, beginning, laterWord], typed);
 
-    const matches = new Map<Station, StationMatch>();
-    let score = 0;
-    function collect(tests: Test[]) {
-      for (const test of tests) {
-        for (const isAlias of [false, true]) {
-          for (const { station, insteadOf, keys } of candidates) {
-            if (!matches.has(station) && keys.some(key => key.isAlias === isAlias && test(key, typed))) {
-              matches.set(station, { station, score, insteadOf });
-            }
-          }
-          score++;
-        }
-      }
-    }
-    collect(AS_TYPED.slice(0, 1));
-    const maySlip = matches.size === 0 && typed.length >= SLIP_MIN_LETTERS;
-    collect(AS_TYPED.slice(1));
-    // A whole name with a slip is always likely. Part of one is a last resort.
-    if (maySlip) collect(matches.size === 0 ? WITH_A_SLIP : WITH_A_SLIP.slice(0, 1));
-    return [...matches.values()];
+function asTyped(index: Index, typed: string): Match[] {
+  const stations = fitting(index.stations, [whole, beginning, laterWord, anyPart], typed);
+  if (typed.length < PLACE_MIN_LETTERS) return stations;
+  // "Sudirman" and "MRT Sudirman" ask for a station, and not for the mall fX Sudirman.
+  const namesStation = stations[0]?.isWhole;
+  const placeTests = namesStation ? [whole] : [whole, beginning].concat(index.mode ? [] : laterWord);
+  const places = fitting(index.places, placeTests, typed);
+  const placesLead = !namesStation && places[0]?.isWhole;
+  return (placesLead ? places.concat(stations) : stations.concat(places)).concat(linesFor(index, typed));
+}
+
+/** A whole name with a slip is always likely. Part of one is a last resort. */
+function withSlips(index: Index, typed: string, sure: Match[]): Match[] {
+  if (typed.length < GUESS_MIN_LETTERS || sure.some(match => match.isWhole)) return sure;
+  const tests = sure.length > 0 ? [slipInWhole] : [slipInWhole, slipInBeginning, slipInLaterWord];
+  const slips = fitting(index.stations.concat(index.places, index.lines), tests, typed);
+  return distinct(sure.concat(guessed('slip', slips)));
+}
+
+const guessed = (guess: Match['guess'], matches: Match[]) => matches.map(match => ({ ...match, guess }));
+
+function distinct(matches: Match[]): Match[] {
+  const subjects = matches.map(({ place, line, stations }) => place ?? line ?? stations[0]);
+  return matches.filter((_, i) => subjects.indexOf(subjects[i]) === i);
+}
+
+/** For the longest runs of the words that fit anything. */
+function withFewerWords(index: Index, words: string[]): Match[] {
+  for (let length = words.length; length > 0; length--) {
+    const found = words
+      .slice(length - 1)
+      .map((_, from) => words.slice(from, from + length).join(''))
+      .flatMap(typed =>
+        typed.length < GUESS_MIN_LETTERS
+          ? asTyped(index, typed).filter(match => match.isWhole)
+          : asTyped(index, typed).concat(fitting(index.stations, [whole, slipInWhole], typed)),
+      );
+    if (found.length > 0) return found.sort((a, b) => Number(!b.line) - Number(!a.line) || a.score - b.score);
+  }
+  return [];
+}
+
+/** Makes the search of a dataset's stations, places and lines. It answers best first, with guesses last. */
+export const createStationSearch = oncePer((dataset: Dataset) => {
+  const everything = indexOf(dataset);
+
+  /** "MRT Sudirman" is no station, but the MRT has one a walk from Sudirman. */
+  const aWalkFrom = ({ stations, place, line, score, isWhole }: Match, mode: Mode): Match[] =>
+    (place || line ? [] : stations[0].linkedIds)
+      .map(dataset.station)
+      .filter(station => station.modes.includes(mode) && !stations[0].modes.includes(mode))
+      .map(station => ({ stations: [station], score, isWhole }));
+
+  function wordGuesses(words: string[], mode?: Mode): Match[] {
+    const found = withFewerWords(everything, words);
+    const inMode = found.filter(match => mode && !match.line && match.stations[0].modes.includes(mode));
+    const nearby = mode ? found.flatMap(match => aWalkFrom(match, mode)) : [];
+    return guessed('word', distinct([...inMode, ...nearby, ...found]));
+  }
+
+  return function search(query: string): Match[] {
+    if (query.trim().length > LONGEST_QUERY) return [];
+    const all = wordsOf(query);
+    const mode = MODES.find(name => all.includes(name.toLowerCase()));
+    const words = all
+      .filter(word => word !== mode?.toLowerCase() && !FILLERS.includes(word) && !LINE_WORDS.includes(word))
+      .map(word => word.replace(/^stasiun/, ''));
+    const typed = words.join('');
+    const index = mode ? narrowed(everything, mode) : everything;
+
+    const lines = all.some(word => LINE_WORDS.includes(word)) ? linesFor(index, typed) : [];
+    if (lines.length > 0) return lines;
+    const sure = asTyped(index, typed);
+    const isInOtherMode = mode && sure.length === 0 && asTyped(everything, typed).length > 0;
+    const found = isInOtherMode ? [] : withSlips(index, typed, sure);
+    return found.length > 0 ? found : wordGuesses(words, mode);
   };
-}
+});

@@ -1,28 +1,26 @@
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { Icon, IconButton, Row } from '../../../components/ui';
-import { radius, size, space, themedStyles, typeScale, useColours } from '../../../theme';
-
-const LONGEST_QUERY = 60;
+import { View } from 'react-native';
+import { useWording } from '../../../components/common';
+import { Icon, IconButton, Input, Row } from '../../../components/ui';
+import { radius, size, space, themedStyles, typeScale } from '../../../theme';
+import { LONGEST_QUERY } from '../../../transit/stationSearch';
 
 export function SearchField({ value, onChange }: { value: string; onChange(value: string): void }) {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const styles = useStyles();
   return (
     <View style={styles.band}>
       <Row style={styles.field}>
         <Icon glyph={faMagnifyingGlass} ink="quiet" />
-        <TextInput
+        <Input
           autoFocus
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="search"
           maxLength={LONGEST_QUERY}
           aria-label={t('stations.search')}
-          placeholder={t('stations.search')}
-          placeholderTextColor={useColours().quiet}
+          placeholder={t('stations.hint')}
           style={styles.input}
           value={value}
           onChangeText={onChange}

@@ -4,33 +4,28 @@ import { useCallback, useMemo, useState } from 'react';
 import { LongList, useWording } from '../../../components/common';
 import { EmptyState } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
-import { createStationSearch } from '../../../transit/stationSearch';
-import { browsingItems, type PickerItem } from '../pickerItems';
+import { browsingItems, matchingItems, type PickerItem } from '../pickerItems';
 import { useRecentStations } from '../useRecentStations';
 import { HeadingRow, StationRow } from './PickerRows';
 import { SearchField } from './SearchField';
 
-const typeOf = (item: PickerItem) => ('station' in item ? 'station' : 'heading');
+const typeOf = (item: PickerItem) => (item.kind === 'station' ? 'station' : 'heading');
 
-export function StationList({ onPick }: { onPick(stationId: string): void }) {
+export function StationList({ onPick }: { onPick(stationId: string, placeName?: string): void }) {
   const wording = useWording();
   const { t } = wording;
   const dataset = useDataset();
   const [query, setQuery] = useState('');
   const { stationIds: recentIds } = useRecentStations();
-  const search = useMemo(() => createStationSearch(dataset), [dataset]);
-  const items = useMemo<PickerItem[]>(
-    () => (query.trim() ? search(query) : browsingItems(dataset, wording, recentIds)),
-    [query, search, dataset, wording, recentIds],
+  const items = useMemo(
+    () =>
+      query.trim() ? matchingItems(dataset, wording, query) : browsingItems(dataset, wording, recentIds),
+    [query, dataset, wording, recentIds],
   );
   const draw = useCallback<ListRenderItem<PickerItem>>(
     ({ item }) =>
-      'station' in item ? (
-        <StationRow wording={wording} station={item.station} insteadOf={item.insteadOf} onPick={onPick} />
-      ) : (
-        <HeadingRow {...item} />
-      ),
-    [wording, onPick],
+      item.kind === 'station' ? <StationRow {...item} onPick={onPick} /> : <HeadingRow {...item} />,
+    [onPick],
   );
 
   return (

@@ -6,15 +6,16 @@ import { StationList } from './StationList';
 
 interface Props {
   title: string;
-  onPick(stationId: string): void;
+  /** With the name of the place that the station was listed under, if any. */
+  onPick(stationId: string, placeName?: string): void;
   onClose(): void;
 }
 
 export function StationPicker({ title, onPick, onClose }: Props) {
   const pick = useCallback(
-    (id: string) => {
+    (id: string, placeName?: string) => {
       rememberStation(id);
-      onPick(id);
+      onPick(id, placeName);
       onClose();
     },
     [onPick, onClose],
