@@ -18,7 +18,7 @@ const fromSenen = { from: ['krl-pok'] };
 /** The steps of a change within each station. */
 export const changeSteps: Record<string, Step[]> = {
   'krl-mri': [
-    step('Go down two storeys, to the ground floor.', 'Turun dua lantai, ke lantai dasar.', {
+    step('Go down to the ground floor.', 'Turun sampai lantai dasar.', {
       off: bogor,
       on: cikarang,
     }),

@@ -1,5 +1,8 @@
+import { parse } from 'csv-parse/sync';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { buildLocalDataset } from '../../pipeline/dataset/localDataset';
-import { RECORDED_FEED } from '../../pipeline/paths';
+import { RECORDED_FEED, RECORDS } from '../../pipeline/paths';
 import { openDataset } from '../../src/transit/dataset/open';
 import { hasRecords, NEEDS_RECORDS } from './records';
 
@@ -10,3 +13,7 @@ export const describeWithRecords = (title, tests) =>
 let dataset;
 /** The dataset of ../shared/records/gtfs, the feed of 2026-12-28. */
 export const recordedDataset = () => (dataset ??= openDataset(buildLocalDataset(RECORDED_FEED).file));
+
+/** The rows of a file in ../shared/records/facts. */
+export const recordedFacts = name =>
+  parse(readFileSync(join(RECORDS, 'facts', `${name}.csv`)), { columns: true });

@@ -36,6 +36,7 @@ export function createWording(language: Language, dataset: Dataset) {
   // i18next's own plurals need Intl.PluralRules, which Hermes lacks.
   const counted = (key: 'journey.transfers' | 'journey.stops' | 'time.dayShift', number: number) =>
     t(`${key}_${number === 1 ? 'one' : 'other'}`, { number });
+  const oneWayCalls = dataset.lines.flatMap(line => line.oneWay ?? []);
   const roughly = dataset.estimated ? '≈' : '';
 
   function station(id: string): string {
@@ -81,7 +82,7 @@ export function createWording(language: Language, dataset: Dataset) {
 
     /** For a station that is served one way only, the name of that direction. */
     onlyTowards(id: string): string | undefined {
-      const call = dataset.lines.flatMap(line => line.oneWay ?? []).find(({ stationId }) => stationId === id);
+      const call = oneWayCalls.find(({ stationId }) => stationId === id);
       return call && name(call.towardsId);
     },
 

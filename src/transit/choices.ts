@@ -70,6 +70,10 @@ export function tagsAmong(list: Journey[], [lead, ...others]: Journey[]) {
 export const tagOf = (tags: ReturnType<typeof tagsAmong>, journey: Journey) =>
   (['fastest', 'fewerTransfers'] as const).find(tag => tags[tag] === journey);
 
+/** Whether a night lies between a journey and both the time asked and the clock. */
+export const isNextMorning = (query: Query, journey: Journey, now: Minute): boolean =>
+  journey.serviceDay > serviceDayOf(Math.max(query.at, now));
+
 /** The date whose times need no "+1 day": the one asked for, until the clock has passed it. */
 export const unmarkedDayOf = (query: Query, journey: Journey, now: Minute): Day =>
   dayOf(Math.max(now, Math.min(query.at, journey.depart)));

@@ -13,6 +13,8 @@ import { wrongTrainsAmong, type WrongTrain } from './wrongTrains';
 
 /** On most lines, the train before a rider's own left within this time. */
 const USUAL_GAP = 15;
+/** Nobody stands on a platform for longer. */
+const LONGEST_GAP = 180;
 /** From this many minutes, time at a change is a wait, and no longer time in hand. */
 export const LONG_WAIT = 10;
 
@@ -46,13 +48,14 @@ export interface Itinerary {
 
 function rideOf(dataset: Dataset, { legs, serviceDay }: Journey, index: number): Ride {
   const leg = legs[index];
-  const since = (from?: Minute) => trainsFrom(dataset, leg.fromId, serviceDay, from, leg.depart);
+  const since = (from: Minute) => trainsFrom(dataset, leg.fromId, serviceDay, from, leg.depart);
   const recent = since(index > 0 ? legs[index - 1].arrive : leg.depart - USUAL_GAP);
   const sections = sectionsOf(dataset, serviceDay, leg);
   const { heading } = sections[0];
   const seen = wrongTrainsAmong(recent, heading, leg);
   // Nothing tells how long the rider has stood at the first station.
-  const { wrongTrains } = index > 0 || seen.complete ? seen : wrongTrainsAmong(since(), heading, leg);
+  const { wrongTrains } =
+    index > 0 || seen.complete ? seen : wrongTrainsAmong(since(leg.depart - LONGEST_GAP), heading, leg);
   return { leg, sections, track: trackOf(dataset, leg.fromId, heading), wrongTrains };
 }
 

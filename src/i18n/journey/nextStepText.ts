@@ -1,7 +1,7 @@
 import type { Minute } from '../../transit/clock';
 import type { Itinerary, Ride } from '../../transit/itinerary';
 import type { Progress } from '../../transit/progress';
-import { dotted, type Wording } from '../wording';
+import type { Wording } from '../wording';
 import { trackText } from './rideText';
 
 interface NextStep {
@@ -11,14 +11,12 @@ interface NextStep {
   detail?: string;
 }
 
-const trainOf = (wording: Wording, ride: Ride) =>
-  dotted(
-    wording.t('journey.theTrain', {
-      time: wording.time(ride.leg.depart),
-      station: wording.name(ride.sections[0].heading.direction),
-    }),
-    trackText(wording, ride),
-  );
+function trainOf(wording: Wording, ride: Ride): string {
+  const station = wording.name(ride.sections[0].heading.direction);
+  const train = wording.t('journey.theTrain', { time: wording.time(ride.leg.depart), station });
+  const track = trackText(wording, ride);
+  return track ? `${train}, ${track.toLowerCase()}` : train;
+}
 
 /** What the rider has to do next. */
 export function nextStepText(
@@ -41,10 +39,12 @@ export function nextStepText(
   }
   const following: Ride | undefined = rides[index + 1];
   const nextId = following?.leg.fromId ?? journey.destinationId;
-  const next = dotted(
+  const next = [
     nextId !== leg.toId && t('journey.walkTo', { station: station(nextId) }),
     following && trainOf(wording, following),
-  );
+  ]
+    .filter(Boolean)
+    .join(t('journey.forTrain'));
   return {
     step: t('journey.alightAt', { station: station(leg.toId) }),
     at: leg.arrive,

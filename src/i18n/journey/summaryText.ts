@@ -49,15 +49,22 @@ export const dayNote = ({ t, date }: Wording, kind: DayKind, serviceDay: Day): s
     ? t(`journey.${kind}Note`, { date: date(serviceDay) })
     : undefined;
 
+/** Explains a long way round from or to a station that is served one way only, unless a ride already does. */
+function oneWayNote({ t, name, onlyTowards }: Wording, { journey, rides }: Itinerary): string | undefined {
+  const id = [journey.originId, journey.destinationId].find(onlyTowards);
+  if (!id || rides.some(ride => ride.doublesBack)) return undefined;
+  return t('journey.oneWay', { station: name(id), towards: onlyTowards(id) });
+}
+
 /** How far a rider can trust the figures. */
-export function footnote(
-  { t, date, roughly }: Wording,
-  { journey, dayKind, rides, lastWalk }: Itinerary,
-): string {
+export function footnote(wording: Wording, itinerary: Itinerary): string {
+  const { t, date, roughly } = wording;
+  const { journey, dayKind, rides, lastWalk } = itinerary;
   const timetable = roughly
     ? t('journey.notLive')
     : t('journey.scheduled', { date: date(journey.serviceDay), timetable: t(`journey.${dayKind}`) });
   return [
+    oneWayNote(wording, itinerary),
     rides.length > 0 && timetable,
     (lastWalk || rides.some(ride => ride.approach)) && t('journey.walksEstimated'),
     rides.some(ride => ride.track) && t('journey.tracksChange'),

@@ -22,7 +22,7 @@ export function allRides(trips) {
 }
 
 /** The options by the rules alone: any ride after any other, at any station, with no shortcut of the planner's. */
-export function exhaustiveOptions(rides, links, from, to, start) {
+export function exhaustiveOptions({ rides, links, mayChange }, from, to, start) {
   const foot = (a, b) => links.findLast(link => link.fromId === a && link.toId === b)?.minutes ?? Infinity;
   const candidates = [{ arrive: start + foot(from, to), parts: 1, stops: 0, legs: 0 }];
   const best = new Map();
@@ -48,7 +48,9 @@ export function exhaustiveOptions(rides, links, from, to, start) {
         : { ...way, arrive: arrive + foot(station, to), parts: way.parts + 1 },
     );
     const ready = Object.fromEntries(
-      links.filter(link => link.fromId === station).map(link => [link.toId, arrive + link.minutes]),
+      links
+        .filter(link => link.fromId === station && mayChange(link))
+        .map(link => [link.toId, arrive + link.minutes]),
     );
     for (const ride of rides) if (ride.depart >= ready[ride.from]) take(ride, way);
   }

@@ -28,6 +28,7 @@ export const randomNetwork = fc
     patterns: fc.array(
       fc.record({
         from: small(9),
+        line: fc.constantFrom('red', 'red', 'mrt'),
         turns: fc.array(small(11), { minLength: 1, maxLength: 7, size: 'max' }),
         skip: small(25),
         split: small(12),
@@ -48,7 +49,7 @@ export const randomNetwork = fc
     const neighboursOf = station =>
       tracks.flatMap(([a, b]) => (a === station ? [b] : b === station ? [a] : []));
 
-    const trains = patterns.flatMap(({ from, turns, skip, split, trains: runs }) => {
+    const trains = patterns.flatMap(({ from, line, turns, skip, split, trains: runs }) => {
       const path = [from % count];
       for (const turn of turns) {
         const ahead = neighboursOf(path.at(-1)).filter(station => turn === 0 || station !== path.at(-2));
@@ -61,7 +62,7 @@ export const randomNetwork = fc
         let [time, hop] = [420 + start, 0];
         const call = (station, i) =>
           `${NAMES[station]} ${toServiceTime((time += hops[hop++] + Number(i === 1)))}`;
-        return sections.map(section => `red: ${section.map(call).join(', ')}`).join(' > ');
+        return sections.map(section => `${line}: ${section.map(call).join(', ')}`).join(' > ');
       });
     });
     const dawn = `red: ${tour(parents)

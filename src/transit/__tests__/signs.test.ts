@@ -1,13 +1,13 @@
 import { lines } from '../../../data/lines';
-import { signOf } from '../signs';
+import { signOf, skippedBetween } from '../signs';
 
 const ids = codes => codes.split(' ').map(code => `krl-${code}`);
-const sign = (code, stops, from) =>
-  signOf(
-    lines.find(line => line.code === code),
-    ids(stops),
-    stops.split(' ').indexOf(from),
-  );
+function sign(code, stops, from) {
+  const line = lines.find(each => each.code === code);
+  const rest = ids(stops).slice(stops.split(' ').indexOf(from));
+  const skipped = rest.slice(1).flatMap((id, i) => skippedBetween(line, rest[i], id));
+  return signOf(line, rest[0], rest.slice(1), skipped);
+}
 
 it.each([
   ['B', 'boo clt bjd cta dp', 'jakk jakk jakk jakk'],
@@ -30,17 +30,15 @@ it.each([
   ).toEqual(ids(directions));
 });
 
-it('signs a loop train by the side that it runs through, and no other train', () => {
-  const trains = [
-    ['C', 'jng mtr mri sud'],
-    ['C', 'rjw kmo gst jng'],
-    ['C', 'jng mtr mri'],
-    ['B', 'teb mri cki'],
-  ];
-  expect(trains.map(([code, stops]) => sign(code, stops, stops.slice(0, 3)).viaId)).toEqual([
-    'krl-mri',
-    'krl-pse',
-    undefined,
-    undefined,
-  ]);
+it.each([
+  ['C', 'jng mtr mri sud', 'jng', 'krl-mri', false],
+  ['C', 'jng mtr mri sud', 'mri', undefined, false],
+  ['C', 'jng mtr mri sud sudb', 'sud', undefined, false],
+  ['C', 'jng mtr mri', 'jng', undefined, false],
+  ['C', 'kmt gst pse kmo', 'gst', 'krl-pse', false],
+  ['C', 'rjw kmo gst kmt', 'kmo', 'krl-pse', true],
+  ['C', 'rjw kmo gst kmt', 'gst', undefined, false],
+  ['B', 'teb mri cki', 'teb', undefined, false],
+])('signs a %s train calling at %s, at %s, via %s', (code, stops, from, viaId, skipsVia) => {
+  expect(sign(code, stops, from)).toMatchObject({ viaId, skipsVia });
 });

@@ -1,5 +1,5 @@
-import { faArrowsUpDown } from '@fortawesome/free-solid-svg-icons/faArrowsUpDown';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { View } from 'react-native';
 import { StationChips, useWording } from '../../../components/common';
 import { Badge, Card, IconButton, IconTile } from '../../../components/ui';
@@ -41,7 +41,7 @@ export function Form({ origin, destination, when, kind, now, onEdit, onSwap }: P
         <FormRow number={2} label={t('plan.to')} {...endRow('destinationId', destination)} />
         <IconButton
           label={t('plan.swap')}
-          glyph={faArrowsUpDown}
+          glyph={faRightLeft}
           ink="accent"
           style={styles.swap}
           onPress={onSwap}
@@ -70,6 +70,7 @@ const useStyles = themedStyles(colours => ({
   swap: {
     position: 'absolute',
     right: -3,
+    transform: [{ rotate: '90deg' }],
     width: size.target,
     height: size.target,
     borderRadius: radius.pill,

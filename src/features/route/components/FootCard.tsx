@@ -44,9 +44,14 @@ export function FootCard({ result, index }: { result: Result; index: number }) {
         )}
       </View>
       {foot.steps.map((step, i) => (
-        <Text key={i} type="step" ink="label">
-          {foot.steps.length > 1 ? `${i + 1}. ${step}` : step}
-        </Text>
+        <View key={i} accessible style={styles.step}>
+          {foot.steps.length > 1 && (
+            <Text type="step" ink="label" tabular style={styles.number}>{`${i + 1}. `}</Text>
+          )}
+          <Text type="step" ink="label">
+            {step}
+          </Text>
+        </View>
       ))}
       {offersMoreTime ? <Touch onPress={result.onEditExtra}>{ifMissed}</Touch> : ifMissed}
       {mayBeLate && <OnwardTrains result={result} index={index} />}
@@ -66,5 +71,7 @@ const useStyles = themedStyles(colours => ({
   },
   here: { borderColor: colours.accent },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  step: { flexDirection: 'row' },
+  number: { flexShrink: 0 },
   walk: { flexGrow: 1 },
 }));

@@ -2,10 +2,10 @@ import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useWording } from '../../../components/common';
-import { Button, Icon, Text, Touch } from '../../../components/ui';
+import { Icon, Text, Touch, type Action } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
 import { space, themedStyles } from '../../../theme';
-import { unmarkedDayOf } from '../../../transit/choices';
+import { isNextMorning, unmarkedDayOf } from '../../../transit/choices';
 import { dayOf } from '../../../transit/clock';
 import { plan } from '../../../transit/planner';
 import { hasLeft, isUnderWay } from '../../../transit/progress';
@@ -22,10 +22,26 @@ export function Footer({ query, itinerary, now, onChoose, onAsk }: Result) {
   const styles = useStyles();
   const { journey } = itinerary;
   const departures = useDepartures(query, journey);
-  const { last } = departures;
+  const last = isNextMorning(query, journey, now) ? departures.lastBefore : departures.last;
   const [listsAll, setListsAll] = useState(false);
-  const fromNow = leavingAt(query, now);
-  const [next] = hasLeft(journey, now) ? plan(dataset, fromNow) : [];
+
+  function nextDeparture(): Action | undefined {
+    const fromNow = leavingAt(query, now);
+    const [next] = plan(dataset, fromNow);
+    if (!next) return undefined;
+    const key = dayOf(next.depart) > dayOf(now) ? 'route.notOnItTomorrow' : 'route.notOnIt';
+    // A rider who has to arrive by a time still has to.
+    return {
+      label: t(key, { time: time(next.depart) }),
+      onPress: () => onAsk(query.kind === 'arrive' ? query : fromNow, next),
+    };
+  }
+
+  function lastDeparture(): Action | undefined {
+    if (!last || hasLeft(last, now)) return undefined;
+    return { label: t('route.lastAt', { time: time(last.depart) }), onPress: () => onChoose(last) };
+  }
+  const link = hasLeft(journey, now) ? nextDeparture() : lastDeparture();
 
   return (
     <View style={styles.footer}>
@@ -36,26 +52,12 @@ export function Footer({ query, itinerary, now, onChoose, onAsk }: Result) {
             {t('route.all')}
           </Text>
         </Touch>
-        {next ? (
-          <Button
-            look="link"
-            type="tag"
-            purpose={`next ${next.depart}`}
-            label={t(dayOf(next.depart) > dayOf(now) ? 'route.notOnItTomorrow' : 'route.notOnIt', {
-              time: time(next.depart),
-            })}
-            onPress={() => onAsk(query.kind === 'arrive' ? query : fromNow, next)}
-          />
-        ) : (
-          last && (
-            <Button
-              look="link"
-              type="tag"
-              purpose="last"
-              label={t('route.lastAt', { time: time(last.depart) })}
-              onPress={() => onChoose(last)}
-            />
-          )
+        {link && (
+          <Touch purpose={link.label} style={styles.link} onPress={link.onPress}>
+            <Text type="tag" ink="accent" style={styles.linkText}>
+              {link.label}
+            </Text>
+          </Touch>
         )}
       </View>
       {!isUnderWay(journey, now) && (
@@ -87,5 +89,7 @@ const useStyles = themedStyles(colours => ({
     columnGap: space.s,
     paddingHorizontal: space.s + space.xs,
   },
+  link: { flexGrow: 1, flexBasis: '35%' },
+  linkText: { textAlign: 'right' },
   all: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2, maxWidth: '100%' },
 }));

@@ -75,5 +75,11 @@ export function OnwardTrains({ result, index }: { result: Result; index: number 
 const styles = StyleSheet.create({
   question: { marginVertical: space.xs },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginBottom: 2 },
-  choice: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.xs + 2, paddingVertical: space.xs },
+  choice: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingLeft: space.xs + 1,
+    paddingRight: 2,
+    paddingVertical: space.xs,
+  },
 });

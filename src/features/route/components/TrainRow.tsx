@@ -17,6 +17,8 @@ interface Props {
   onToggle(): void;
 }
 
+const withUnitsAttached = (text: string) => text.replace(/(\d) /g, '$1\u00a0');
+
 export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
   const styles = useStyles();
   const folds = unfolded !== undefined;
@@ -28,7 +30,7 @@ export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
         <View style={styles.words}>
           <Text type="label">{text.direction}</Text>
           <Text type="caption" ink="quiet">
-            {dotted(text.line, text.train, text.length)}
+            {dotted(text.line, text.train, withUnitsAttached(text.length))}
           </Text>
         </View>
         {folds && <Icon glyph={unfolded ? faChevronUp : faChevronDown} size={12} />}

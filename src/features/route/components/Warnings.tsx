@@ -1,14 +1,14 @@
 import { useWording } from '../../../components/common';
 import { Notice } from '../../../components/ui';
 import { dayNote, timesText } from '../../../i18n/journey';
-import { clockText, serviceDayOf } from '../../../transit/clock';
+import { useDataset } from '../../../store/useDataset';
+import { isNextMorning, openingJourney } from '../../../transit/choices';
+import { clockText } from '../../../transit/clock';
+import { plan } from '../../../transit/planner';
 import { hasLeft } from '../../../transit/progress';
 import { FreshnessNotice } from '../../updates';
 import type { Result } from '../result';
 import { NightOver } from './NightOver';
-import { useDataset } from '../../../store/useDataset';
-import { openingJourney } from '../../../transit/choices';
-import { plan } from '../../../transit/planner';
 
 /** For a journey that arrives after the time asked: whether the rider chose that, or has no choice. */
 function TooLate({ query, itinerary: { journey }, now }: Result) {
@@ -33,14 +33,13 @@ export function Warnings(result: Result) {
   if (itinerary.rides.length === 0) return tooLate;
 
   const note = dayNote(wording, dayKind, serviceDay);
-  const isNextMorning = serviceDay > serviceDayOf(Math.max(query.at, now));
   return (
     <>
       {upset && <Notice text={t(`route.${upset.kind}`, { times: timesText(wording, upset.was) })} />}
       {wording.roughly !== '' && <Notice text={t('common.estimated')} />}
       <FreshnessNotice serviceDay={serviceDay} />
       {tooLate}
-      {isNextMorning && <NightOver {...result} />}
+      {isNextMorning(query, journey, now) && <NightOver {...result} />}
       {note !== undefined && <Notice text={note} />}
     </>
   );

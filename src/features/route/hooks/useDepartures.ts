@@ -18,7 +18,7 @@ export function useDepartures(query: Query, shown: Journey) {
     const [lastBefore, last] = [serviceDay - 1, serviceDay].map(each => lastJourneyIn(dataset, listed, each));
     const nameOf = (journey: Journey) =>
       journey === last || journey === lastBefore ? 'last' : tagOf(tags, journey);
-    return { list, last, nameOf };
+    return { list, lastBefore, last, nameOf };
   }, [dataset, query, serviceDay]);
 
   return useMemo(() => {

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { datasetFile, NetworkedPhone } from '../../../../dev/testing/networkedPhone';
-import { journeyText, voiceFor } from '../../../i18n/journey';
+import { fullText } from '../../../i18n/journey';
 import { createWording } from '../../../i18n/wording';
 import { boardFrom } from '../../../transit/board';
 import { DAY_MINUTES, dayOf, fromStamp } from '../../../transit/clock';
+import { itineraryOf } from '../../../transit/itinerary';
 import { MODES } from '../../../transit/model';
 import { plan } from '../../../transit/planner';
 import { createStationSearch } from '../../../transit/stationSearch';
@@ -44,19 +45,22 @@ function mutate(file, pick) {
 
 function rideOn(dataset, pick) {
   const at = MONDAY + pick([0, 4, 5, 6]) * DAY_MINUTES + pick([5, 420, 750, 1050, 1400]);
-  const voice = voiceFor(dataset, createWording(pick(['en', 'id']), dataset), dayOf(at));
+  const wording = createWording(pick(['en', 'id']), dataset);
   const { id, name } = pick(dataset.stations);
   createStationSearch(dataset)(name);
-  boardFrom(dataset, id, at).slice(0, 5).forEach(voice.directionAndNumber);
+  boardFrom(dataset, id, at).slice(0, 5).forEach(wording.sign);
   for (let trip = 0; trip < 5; trip++) {
-    const route = {
+    const query = {
+      kind: 'depart',
+      at,
+      extra: 0,
       originId: pick(dataset.stations).id,
       destinationId: pick(dataset.stations).id,
       modes: MODES,
     };
-    for (const journey of plan(dataset, route, at)) {
+    for (const journey of plan(dataset, query)) {
       expect(at <= journey.depart && journey.depart <= journey.arrive).toBe(true);
-      expect(JSON.stringify(journeyText(voice, route, journey, at))).not.toMatch(/undefined|NaN/);
+      expect(fullText(wording, itineraryOf(dataset, query, journey), dayOf(at))).not.toMatch(/undefined|NaN/);
     }
   }
 }
@@ -65,7 +69,7 @@ test('1,000 mutations of a dataset, each with a matching hash, are each refused 
   const phone = new NetworkedPhone();
   const app = await phone.open();
   const text = JSON.stringify(datasetFile);
-  const outcomes = { updated: 0, failed: 0, needsApp: 0 };
+  const outcomes = { updated: 0, failed: 0 };
   const dice = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), { seed: 20270112, numRuns: 1000 });
 
   for (const [i, rolls] of dice.entries()) {
