@@ -26,6 +26,8 @@ module.exports = {
       roots: ['src/transit', 'src/i18n', 'data', 'pipeline', 'dev'],
       testMatch: ['**/*.test.ts'],
       transformIgnorePatterns: ['node_modules/(?!ky/)'],
+      // Looking a global up is slow inside Jest's sandbox.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String', 'Symbol'],
     },
     {
       ...reactNative,

@@ -28,6 +28,9 @@ export const stationCodes: Record<string, string[]> = {
   'mrt-bhi': ['6'],
 };
 
+/** The ids of stations that have left the network. Calls there are dropped from every source and feed. */
+export const closedStations: string[] = [];
+
 /** MRT and LRT list no arrival where a train ends. These are the estimated seconds from the station before. */
 export const secondsIntoTerminus: Record<string, number> = {
   'mrt-lbb': 190,

@@ -6,9 +6,13 @@ import { hasRecords, NEEDS_RECORDS } from '../dev/testing/records';
 import { fromServiceTime, toServiceTime } from '../src/transit/clock';
 import { expect, test } from './support/test';
 
+const STILL_CLOCK = `--import=data:text/javascript,Date.now=()=>${Date.parse('2027-01-04')}`;
+
 /** Runs one of the pipeline's commands, and returns the version that it published. */
 async function publishWith(script, ...options) {
-  const { stdout } = await promisify(execFile)('npm', ['run', '-s', script, '--', ...options]);
+  const { stdout } = await promisify(execFile)('npm', ['run', '-s', script, '--', ...options], {
+    env: { ...process.env, NODE_OPTIONS: STILL_CLOCK },
+  });
   return /Dataset (\S+) is new/.exec(stdout)[1];
 }
 
@@ -39,8 +43,8 @@ test(`${NEEDS_RECORDS} a time corrected in a spreadsheet is published, and reach
   const gtfs = join(folder, 'gtfs');
   const file = join(gtfs, 'stop_times.txt');
   const corrected = readFileSync(file, 'utf8').replaceAll(
-    `${time}:00,krl-boo,1,`,
-    `${later.slice(1)}:00,krl-boo,1,`,
+    `${time}:00,${time}:00,krl-boo,1,`,
+    `${later}:00,${later.slice(1)}:00,krl-boo,1,`,
   );
   writeFileSync(file, `\uFEFF${corrected.replaceAll(',', ';').replaceAll('\n', '\r\n')}`);
 

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { closedStations } from '../data/operators';
 import { fromServiceTime } from '../src/transit/clock';
 import type { Edge, Link, ServiceTime, Trip } from '../src/transit/model';
 
@@ -16,17 +18,35 @@ export interface FeedTrip extends Trip {
 
 /** A timetable of the whole network, wherever it came from. */
 export interface Feed {
-  /** "YYYY-MM-DD". */
+  /** The day from which these trains run, as "YYYY-MM-DD". */
   date: string;
   trips: FeedTrip[];
-  /** Holidays and minutes on foot that the feed itself lists. */
+  /** Days off and minutes on foot that the feed itself lists. */
   holidays: string[];
+  collectiveLeave: string[];
   links: Link[];
 }
 
 /** Equal for two trips that call at the same stations in the same minutes. */
 export const timingOf = (trip: Trip): string =>
   trip.stops.map(stop => `${stop.stationId} ${stop.time}`).join(', ');
+
+/** Equal for the same lines in any order. */
+export const hashOf = (lines: string[]): string =>
+  createHash('sha256')
+    .update([...lines].sort().join('\n'))
+    .digest('hex');
+
+export const digestOf = (trips: Trip[]): string =>
+  hashOf(trips.map(trip => [trip.lineId, trip.trainNo, trip.continuesAs, timingOf(trip)].join()));
+
+export const isOpen = (stationId: string): boolean => !closedStations.includes(stationId);
+
+/** Records from before a station closed still call there. */
+export const withoutClosedStations = (trips: FeedTrip[]): FeedTrip[] =>
+  trips
+    .map(trip => ({ ...trip, stops: trip.stops.filter(call => isOpen(call.stationId)) }))
+    .filter(trip => trip.stops.length > 1);
 
 export function edgesOf(trips: Trip[]): Edge[] {
   const edges = new Map<string, Edge>();

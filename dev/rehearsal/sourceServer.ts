@@ -9,6 +9,13 @@ export interface Answer {
   body?: string;
 }
 
+export const addressesAt = (origin: string): Outside['addresses'] => ({
+  krl: `${origin}/krl`,
+  mrt: `${origin}/mrt`,
+  openCopyApi: `${origin}/api`,
+  openCopyFiles: `${origin}/files`,
+});
+
 /** Stands in for every source, on a free loopback port. Where `answer` gives nothing, it answers 404. */
 export async function serveSources(answer: (url: URL, request: IncomingMessage) => Answer | undefined) {
   const server = createServer((request, response) => {
@@ -21,11 +28,5 @@ export async function serveSources(answer: (url: URL, request: IncomingMessage) 
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin: string = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const addresses: Outside['addresses'] = {
-    krl: `${origin}/krl`,
-    mrt: `${origin}/mrt`,
-    openCopyApi: `${origin}/api`,
-    openCopyFiles: `${origin}/files`,
-  };
-  return { origin, addresses, close: () => server.close().closeAllConnections() };
+  return { origin, addresses: addressesAt(origin), close: () => server.close().closeAllConnections() };
 }

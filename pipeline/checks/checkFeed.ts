@@ -3,9 +3,8 @@ import type { DatasetFile } from '../../src/transit/dataset/format';
 import { openDataset, type Dataset } from '../../src/transit/dataset/open';
 import { versionOf } from '../../src/transit/dataset/version';
 import { metresBetween } from '../../src/transit/distance';
-import { buildDataset } from '../dataset/buildDataset';
+import { datasetOf } from '../dataset/feedDataset';
 import type { Feed, FeedTrip } from '../feed';
-import { network } from '../network';
 import { stopsBetween } from '../sources/track';
 
 // In a straight line from departure to departure, so the slowest includes a wait for other trains to pass.
@@ -32,7 +31,7 @@ function* faultsOf({ id, lineId, stops }: FeedTrip, dataset: Dataset): Generator
 
 /**
  * Returns the dataset of a feed that is fit to publish. Building it checks that times rise, and that
- * every station is served and reachable.
+ * no station with trains is cut off.
  */
 export function checkFeed(feed: Feed): DatasetFile {
   const estimated = feed.trips.find(trip => !trip.stops.some(call => call.exact));
@@ -40,11 +39,13 @@ export function checkFeed(feed: Feed): DatasetFile {
     throw new Error(`Estimated times are never published, and trip ${estimated.id} has no others.`);
   }
 
-  const file = buildDataset(network, feed, versionOf(feed.date, 0));
+  const file = datasetOf(feed, versionOf(feed.date, 0));
   const dataset = openDataset(file);
   const faults = feed.trips.flatMap(trip => [...faultsOf(trip, dataset)]);
   if (faults.length > 0) {
-    throw new Error([`Implausible runs: ${faults.length}.`, ...faults.slice(0, FAULTS_LISTED)].join('\n'));
+    throw new Error(
+      [`Implausible runs: ${faults.length}.`, ...faults.slice(0, FAULTS_LISTED)].join('\n  - '),
+    );
   }
   return file;
 }

@@ -1,11 +1,8 @@
-import { dayOf, dayOfDate, minuteAt } from '../../src/transit/clock';
 import { DAY_TYPES, type Trip } from '../../src/transit/model';
 import { timingOf } from '../feed';
 import { network } from '../network';
 import type { StoredFeed } from '../refresh/storedFeed';
 import { tripsOn } from './losses';
-
-const HOLIDAY_NOTICE_DAYS = 60;
 
 /** Markdown, padded so that it also reads in a terminal. */
 function table([header, ...rows]: string[][]): string {
@@ -34,26 +31,22 @@ export function describeChange(before: Trip[], after: Trip[]): string {
   return `${after.length}: ${changes.join(', ') || 'unchanged'}`;
 }
 
-export function holidayWarnings(holidays: string[], epochMs: number): string[] {
-  const daysLeft = Math.max(0, ...holidays.map(date => dayOfDate(date) - dayOf(minuteAt(epochMs))));
-  return daysLeft < HOLIDAY_NOTICE_DAYS
-    ? [
-        `WARNING: the holiday list has ${daysLeft} days left. Add the next decree’s dates to data/holidays.ts.`,
-      ]
-    : [];
-}
-
 /** What happened in a run, the date of each source, and what changed on each line. */
-export function reportOn(feed: StoredFeed, before: Trip[], notes: string[], epochMs: number): string {
+export function reportOn(feed: StoredFeed, before: Trip[], notes: string[]): string {
   const changesOn = (lineId: string) =>
     DAY_TYPES.map(dayType =>
       describeChange(tripsOn(before, lineId, dayType), tripsOn(feed.trips, lineId, dayType)),
     );
   return [
-    [...notes, ...holidayWarnings(network.holidays, epochMs)].map(note => `- ${note}`).join('\n'),
+    notes.map(note => `- ${note}`).join('\n'),
     table([
-      ['Records', 'Source', 'Date'],
-      ...feed.origins.map(({ mode, dayType, source, date }) => [`${mode} ${dayType}`, source, date]),
+      ['Records', 'Source', 'Date', 'Confirmed'],
+      ...feed.origins.map(({ mode, dayType, source, date, confirmedOn }) => [
+        `${mode} ${dayType}`,
+        source,
+        date,
+        confirmedOn,
+      ]),
     ]),
     table([
       ['Line', 'Weekday trains', 'Weekend trains'],

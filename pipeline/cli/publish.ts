@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { readLineIds } from '../checks/losses';
+import { readAccepted } from '../checks/acceptance';
 import { drawMap } from '../map/drawMap';
 import { REFRESHED_FEED } from '../paths';
 import { publish } from '../publish/publish';
 import { run } from './run';
 
-const USAGE = 'Usage: npm run data:publish -- --out DIR [--gtfs GTFS_DIR] [--accept-loss LINE,LINE]';
+const USAGE = 'Usage: npm run data:publish -- --out DIR [--gtfs DIR_OR_ZIP] [--accept-loss LINE,LINE]';
 
 run(() => {
   const text = { type: 'string' } as const;
@@ -21,6 +21,6 @@ run(() => {
       'There is no feed to publish. Run `npm run data:refresh` first, or name one with --gtfs.',
     );
   }
-  const acceptedLosses = readLineIds(values['accept-loss']);
+  const acceptedLosses = readAccepted(values['accept-loss']);
   console.log(publish({ gtfs, out, map: drawMap(), epochMs: Date.now(), acceptedLosses }).report);
 });

@@ -2,11 +2,15 @@ import { existsSync } from 'node:fs';
 import { relative } from 'node:path';
 import type { DatasetFile } from '../../src/transit/dataset/format';
 import { ESTIMATED_VERSION, versionOf } from '../../src/transit/dataset/version';
+import { calendarFaults } from '../checks/dates';
 import { estimateFeed } from '../estimates/estimate';
-import { readFeed } from '../gtfs/readFeed';
+import { openFolder } from '../gtfs/folder';
+import { dateAt } from '../gtfs/times';
 import { network } from '../network';
 import { RECORDED_FEED, REFRESHED_FEED } from '../paths';
-import { buildDataset } from './buildDataset';
+import { confirmedOnOf } from '../refresh/parts';
+import { readStoredFeed } from '../refresh/storedFeed';
+import { datasetOf } from './feedDataset';
 
 /** The feed named by the setting, else the pipeline's last, else the recorded one. */
 export const findFeed = (): string | undefined =>
@@ -16,24 +20,25 @@ export const findFeed = (): string | undefined =>
 export function buildLocalDataset(folder = findFeed()): { file: DatasetFile; source: string } {
   if (folder === undefined) {
     return {
-      file: buildDataset(network, estimateFeed(), ESTIMATED_VERSION),
+      file: datasetOf(estimateFeed(), ESTIMATED_VERSION),
       source:
         'ESTIMATED times from data/service.csv, as there is no feed. `npm run data:refresh` gets exact ones.',
     };
   }
-  const feed = readFeed(folder);
+  const feed = readStoredFeed(openFolder(folder));
   const differing = feed.links.filter(
     link =>
       !network.links.some(
         ours => ours.fromId === link.fromId && ours.toId === link.toId && ours.minutes === link.minutes,
       ),
   );
-  const caveat =
-    differing.length > 0
-      ? ` Its transfers.txt overrides ${differing.length} of the times in data/interchanges.ts.`
-      : '';
+  const caveats = [...feed.caveats, ...calendarFaults(feed, dateAt(Date.now()))];
+  if (differing.length > 0) {
+    caveats.push(`Its transfers.txt overrides ${differing.length} of the times in data/interchanges.ts.`);
+  }
   return {
-    file: buildDataset(network, feed, versionOf(feed.date, 0)),
-    source: `Exact times from ${relative('.', folder)}.${caveat}`,
+    // The app takes a bundled dataset's age from its version.
+    file: datasetOf(feed, versionOf(confirmedOnOf(feed.origins), 0)),
+    source: [`Exact times from ${relative('.', folder)}.`, ...caveats].join(' '),
   };
 }

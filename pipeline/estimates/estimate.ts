@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import * as v from 'valibot';
 import { fromServiceTime, toServiceTime } from '../../src/transit/clock';
 import { DAY_TYPES, type Trip } from '../../src/transit/model';
-import type { Feed } from '../feed';
+import { withoutClosedStations, type Feed } from '../feed';
 import { evenOut, type Train } from './spacing';
 import { partsBetween, SUMMARY_FILE, type SummaryRow } from './summary';
 
@@ -74,5 +74,5 @@ export function estimateFeed(): Omit<Feed, 'date'> {
       }));
     }),
   );
-  return { trips, holidays: [], links: [] };
+  return { trips: withoutClosedStations(trips), holidays: [], collectiveLeave: [], links: [] };
 }

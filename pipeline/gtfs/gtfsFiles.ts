@@ -1,10 +1,10 @@
 import { stringify } from 'csv-stringify/sync';
 import { operators } from '../../data/operators';
-import { dayOfDate, isWeekend } from '../../src/transit/clock';
 import { DAY_TYPES, MODES, type Mode } from '../../src/transit/model';
-import type { Feed } from '../feed';
+import { digestOf, type Feed } from '../feed';
 import { network } from '../network';
-import { ADDED, DAYS, REMOVED, WEEK } from './calendar';
+import { DAYS, WEEK } from './calendar';
+import { exceptionsOf, lastDayOf, serviceOf } from './services';
 import { writeTime } from './times';
 import { TRANSFER } from './transfers';
 
@@ -15,22 +15,19 @@ const PUBLISHER = [
 ];
 
 const names = new Map(network.stations.map(station => [station.id, station.name]));
+const modes = Object.fromEntries(network.lines.map(line => [line.id, line.mode]));
 const compact = (date: string) => date.replaceAll('-', '');
 
-/** A feed lasts to the end of the last year whose holidays are known. */
-function spanOf({ date, holidays }: Feed): string[] {
-  const year = Math.max(...[date, ...holidays].map(day => parseInt(day, 10)));
-  return [compact(date), `${year}1231`];
-}
-
-const TABLES: Record<string, [header: string, rowsOf: (feed: Feed) => unknown[][]]> = {
+const TABLES: Record<string, [header: string, rowsOf: (feed: Feed, endsOn: string) => unknown[][]]> = {
   'agency.txt': [
     'agency_id agency_name agency_url agency_timezone',
     () => MODES.map(mode => [mode, operators[mode].name, operators[mode].url, 'Asia/Jakarta']),
   ],
   'feed_info.txt': [
     'feed_publisher_name feed_publisher_url feed_lang feed_start_date feed_end_date feed_version',
-    feed => [[...PUBLISHER, 'id', ...spanOf(feed), feed.date]],
+    (feed, endsOn) => [
+      [...PUBLISHER, 'id', compact(feed.date), compact(endsOn), digestOf(feed.trips).slice(0, 12)],
+    ],
   ],
   'stops.txt': [
     'stop_id stop_name stop_lat stop_lon',
@@ -50,25 +47,27 @@ const TABLES: Record<string, [header: string, rowsOf: (feed: Feed) => unknown[][
   ],
   'calendar.txt': [
     `service_id ${WEEK.join(' ')} start_date end_date`,
-    feed =>
-      DAY_TYPES.map(type => [type, ...WEEK.map(day => Number(DAYS[type].includes(day))), ...spanOf(feed)]),
+    (feed, endsOn) =>
+      MODES.flatMap(mode =>
+        DAY_TYPES.map(dayType => [
+          serviceOf(mode, dayType),
+          ...WEEK.map(day => Number(DAYS[dayType].includes(day))),
+          compact(feed.date),
+          compact(endsOn),
+        ]),
+      ),
   ],
   'calendar_dates.txt': [
     'service_id date exception_type',
-    feed =>
-      feed.holidays
-        .filter(date => !isWeekend(dayOfDate(date)))
-        .flatMap(date => [
-          ['weekday', compact(date), REMOVED],
-          ['weekend', compact(date), ADDED],
-        ]),
+    (feed, endsOn) =>
+      exceptionsOf(feed, endsOn).map(({ service, date, type }) => [service, compact(date), type]),
   ],
   'trips.txt': [
     'route_id service_id trip_id trip_short_name trip_headsign',
     feed =>
       feed.trips.map(({ lineId, dayType, id, trainNo, stops }) => [
         lineId,
-        dayType,
+        serviceOf(modes[lineId], dayType),
         id,
         trainNo,
         names.get(stops[stops.length - 1].stationId),
@@ -103,12 +102,12 @@ const TABLES: Record<string, [header: string, rowsOf: (feed: Feed) => unknown[][
 export const GTFS_FILES = Object.keys(TABLES);
 
 /** The text of each GTFS file. Trips go in order of id, so that a change of source moves no rows. */
-export function gtfsFiles(feed: Feed): Record<string, string> {
+export function gtfsFiles(feed: Feed, today: string): Record<string, string> {
   const sorted = { ...feed, trips: [...feed.trips].sort((a, b) => (a.id < b.id ? -1 : 1)) };
   return Object.fromEntries(
     Object.entries(TABLES).map(([name, [header, rowsOf]]) => [
       name,
-      stringify([header.split(' '), ...rowsOf(sorted)]),
+      stringify([header.split(' '), ...rowsOf(sorted, lastDayOf(feed, today))]),
     ]),
   );
 }

@@ -1,30 +1,38 @@
-import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Feed } from '../feed';
-import { readCalendar } from './calendar';
+import { isOpen, withoutClosedStations, type Feed } from '../feed';
+import { readCalendar, readExceptions } from './calendar';
+import { openFolder, type Folder } from './folder';
 import { readTrips } from './readTrips';
-import { readOptionalTable, readTable } from './table';
+import { readTable } from './table';
 import { readTransfers } from './transfers';
-import { Listing, readDate } from './values';
+import { Listing } from './values';
 
-function readIds(folder: string, file: string, column: string): Listing<string> {
+export interface GtfsFeed extends Feed {
+  /** The last day of its calendar. Empty if it names none. */
+  endsOn: string;
+  /** What the files say that a dataset cannot hold. */
+  caveats: string[];
+}
+
+function readIds(folder: Folder, file: string, column: string): Listing<string> {
   const ids = new Listing<string>(file);
   for (const row of readTable(folder, file, [column])) row.read(column, id => ids.add(id, id.toLowerCase()));
   return ids;
 }
 
-/** Reads a GTFS folder, also as a spreadsheet saves it. A fault is one line that names the file, line and cause. */
-export function readFeed(folder: string): Feed {
-  if (!existsSync(folder) || !statSync(folder).isDirectory()) {
-    throw new Error(`${folder}: there is no such folder.`);
-  }
+/** Reads GTFS, also as a spreadsheet saves it. A fault is one line that names the file, line and cause. */
+export function readFeedIn(folder: Folder): GtfsFeed {
   const stops = readIds(folder, 'stops.txt', 'stop_id');
   const routes = readIds(folder, 'routes.txt', 'route_id');
-  const { services, start, holidays } = readCalendar(folder);
-  const listed = readTrips(folder, { stops, routes, services });
-  const links = readTransfers(folder, stops, listed);
-  const trips = [...listed.items.values()].flat();
-  if (trips.length === 0) throw new Error(`${join(folder, 'trips.txt')}: the file has no trip that runs.`);
-  const [info] = readOptionalTable(folder, 'feed_info.txt', [], ['feed_start_date']);
-  return { date: info?.optional('feed_start_date', readDate) ?? start, trips, holidays, links };
+  const { services, ...span } = readCalendar(folder);
+  const { listed, caveats } = readTrips(folder, { stops, routes, services });
+  const links = readTransfers(folder, stops, listed).filter(link => isOpen(link.fromId) && isOpen(link.toId));
+  const trips = withoutClosedStations([...listed.items.values()].flat());
+  if (trips.length === 0) {
+    throw new Error(`${join(folder.path, 'trips.txt')}: the file has no trip that runs.`);
+  }
+  return { ...span, ...readExceptions(folder, services), trips, links, caveats };
 }
+
+/** Reads a GTFS folder or zip file. */
+export const readFeed = (path: string): GtfsFeed => readFeedIn(openFolder(path));

@@ -1,9 +1,7 @@
 import { parse, type CsvError, type Options } from 'csv-parse/sync';
-import { existsSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Folder } from './folder';
 
-/** About 20 times today's largest file. */
-const MAX_MEGABYTES = 60;
 const HEADER_WITHIN_ROWS = 10;
 const DELIMITERS = [',', ';', '\t'];
 
@@ -98,13 +96,7 @@ function findHeader(path: string, bytes: Buffer, known: string[]) {
   return candidates.reduce((best, next) => (next.named > best.named ? next : best));
 }
 
-export function readTable(folder: string, file: string, needed: string[], optional: string[] = []): Row[] {
-  const path = join(folder, file);
-  if (!existsSync(path) || !statSync(path).isFile()) throw new Error(`${path}: the file is missing.`);
-  if (statSync(path).size > MAX_MEGABYTES * 1e6) {
-    throw new Error(`${path}: the file is over ${MAX_MEGABYTES} MB.`);
-  }
-  const bytes = readFileSync(path);
+function rowsOf(path: string, bytes: Buffer, needed: string[], optional: string[] = []): Row[] {
   const { delimiter, index: top, columns } = findHeader(path, bytes, [...needed, ...optional]);
   const table: Table = { path, columns, lineOf: index => lineOf(path, bytes, { delimiter, to: index + 1 }) };
 
@@ -125,5 +117,18 @@ export function readTable(folder: string, file: string, needed: string[], option
     });
 }
 
-export const readOptionalTable: typeof readTable = (folder, file, ...columns) =>
-  existsSync(join(folder, file)) ? readTable(folder, file, ...columns) : [];
+export function readTable(folder: Folder, file: string, needed: string[]): Row[] {
+  const [path, bytes] = [join(folder.path, file), folder.read(file)];
+  if (!bytes) throw new Error(`${path}: the file is missing.`);
+  return rowsOf(path, bytes, needed);
+}
+
+export function readOptionalTable(
+  folder: Folder,
+  file: string,
+  needed: string[],
+  optional?: string[],
+): Row[] {
+  const bytes = folder.read(file);
+  return bytes ? rowsOf(join(folder.path, file), bytes, needed, optional) : [];
+}

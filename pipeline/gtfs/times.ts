@@ -35,4 +35,8 @@ export const secondsOf = ({ time, seconds = 0 }: Call): number => fromServiceTim
 /** Jakarta's date at that moment, as "YYYY-MM-DD". */
 export const dateAt = (epochMs: number): string => dateOf(minuteAt(epochMs));
 
+/** Of some dates. Empty where there are none. */
+export const earliest = (dates: string[]): string => [...dates].sort().at(0) ?? '';
+export const latest = (dates: string[]): string => [...dates].sort().at(-1) ?? '';
+
 export const writeTime = ({ time, seconds = 0 }: Call): string => `${time}:${twoDigits(seconds)}`;

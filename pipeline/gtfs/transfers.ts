@@ -1,5 +1,6 @@
 import type { Link } from '../../src/transit/model';
 import type { FeedTrip } from '../feed';
+import type { Folder } from './folder';
 import { readOptionalTable, type Row } from './table';
 import { choice, readCount, type Listing } from './values';
 
@@ -28,7 +29,7 @@ function joinTrips(row: Row, trips: Listing<FeedTrip[]>, continued: Set<FeedTrip
 }
 
 /** Joins the through trains among `trips`, and returns the minutes on foot. */
-export function readTransfers(folder: string, stops: Listing<string>, trips: Listing<FeedTrip[]>): Link[] {
+export function readTransfers(folder: Folder, stops: Listing<string>, trips: Listing<FeedTrip[]>): Link[] {
   const links = new Map<string, Link>();
   const continued = new Set<FeedTrip>();
   for (const row of readOptionalTable(folder, 'transfers.txt', ['transfer_type'])) {

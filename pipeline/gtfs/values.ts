@@ -28,7 +28,8 @@ export function readDate(text: string): string {
     .split(/[\s,./-]+/)
     .map(word => word.replace(/^0/, '').replace(/^[a-z]/, letter => letter.toUpperCase()));
   const [date, other] = new Set(
-    DATE_FORMATS.flatMap(format => ['en', 'id'].map(locale => dayjs(words.join(' '), format, locale, true)))
+    DATE_FORMATS.filter(format => format.split(' ').length === words.length)
+      .flatMap(format => ['en', 'id'].map(locale => dayjs(words.join(' '), format, locale, true)))
       .filter(reading => reading.isValid())
       .map(reading => reading.format('YYYY-MM-DD')),
   );

@@ -1,5 +1,6 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { MAX_DATASET_BYTES } from '../../src/transit/dataset/check';
 import {
   datasetFileName,
   MANIFEST_FILE,
@@ -8,23 +9,28 @@ import {
   type HostedFile,
   type Manifest,
 } from '../../src/transit/dataset/manifest';
-import { isNewer, versionOf } from '../../src/transit/dataset/version';
+import type { Trip } from '../../src/transit/model';
+import { digestOfLosses, refuseLosses } from '../checks/acceptance';
 import { checkFeed } from '../checks/checkFeed';
-import { checkLosses } from '../checks/losses';
+import { calendarFaults } from '../checks/dates';
+import { firstLossesOf, lossesOf, type Loss } from '../checks/losses';
 import { reportOn } from '../checks/report';
+import { folderAt, openFolder } from '../gtfs/folder';
+import type { GtfsFeed } from '../gtfs/readFeed';
 import { dateAt } from '../gtfs/times';
 import { network } from '../network';
-import { readStoredFeed, writeStoredFeed } from '../refresh/storedFeed';
+import { confirmedOnOf, distrustFuture, isFromFuture, isOlder, isSameSlot } from '../refresh/parts';
+import { readOrigins, readStoredFeed, writeStoredFeed, type StoredFeed } from '../refresh/storedFeed';
 import { readJsonFile } from '../sources/shape';
-import { describeFile } from './hostedFile';
 import { publishedTrips } from './publishedTrips';
 import { replaceFile } from './replace';
+import { entryFor } from './versions';
 
 export const FEED_FOLDER = 'gtfs';
 const CREDIT_FILE = 'CREDIT.md';
 
 export interface Publication {
-  /** The GTFS folder to publish. */
+  /** The GTFS folder or zip file to publish. */
   gtfs: string;
   /** The folder that the app fetches from. */
   out: string;
@@ -33,16 +39,30 @@ export interface Publication {
   acceptedLosses?: string[];
 }
 
-/** The last entry if the bytes are the same. Else today's next version, which is newer even if the clock is behind. */
-function entryFor(bytesAs: (version: string) => Uint8Array, today: string, last?: HostedFile): HostedFile {
-  const entryAs = (version: string) => describeFile(version, bytesAs(version));
-  const first = versionOf(today, 1);
-  if (!last) return entryAs(first);
-  const same = entryAs(last.version);
-  if (same.sha256 === last.sha256) return same;
-  return entryAs(
-    isNewer(first, last.version) ? first : last.version.replace(/\d+$/, n => String(Number(n) + 1)),
-  );
+function checkDates(feed: StoredFeed & GtfsFeed, published: string, today: string) {
+  const [fault] = calendarFaults(feed, today);
+  if (fault) throw new Error(`${fault} Only trains that run today are published.`);
+  const inUse = readOrigins(folderAt(published)).map(origin => distrustFuture(origin, today));
+  for (const origin of feed.origins) {
+    if (isFromFuture(origin, today)) {
+      throw new Error(`The feed’s ${origin.mode} records are dated after today, ${today}. Refresh it first.`);
+    }
+    const newer = inUse.find(other => isOlder(origin, other));
+    if (newer) {
+      throw new Error(
+        `This feed (${origin.mode}, ${origin.date}) is older than the published one (${newer.date}). Start from ${published}.`,
+      );
+    }
+  }
+}
+
+/** What riders would lose, but for the losses that a refresh has let in. */
+function newLosses(inUse: Trip[], { trips, origins }: StoredFeed): Loss[] {
+  const losses = inUse.length > 0 ? lossesOf(inUse, trips) : firstLossesOf(trips);
+  return origins.flatMap(origin => {
+    const own = losses.filter(loss => isSameSlot(loss, origin));
+    return digestOfLosses(own) === origin.settledLosses ? [] : own;
+  });
 }
 
 const creditText = () =>
@@ -51,38 +71,40 @@ const creditText = () =>
 /** Checks a feed, and only then lays it out as the app fetches it. No earlier version's file is removed. */
 export function publish({ gtfs, out, map, epochMs, acceptedLosses = [] }: Publication) {
   const at = (name: string) => join(out, name);
-  const feed = readStoredFeed(gtfs);
-  const lastFeed = existsSync(at(FEED_FOLDER)) ? readStoredFeed(at(FEED_FOLDER)) : undefined;
-  if (lastFeed && feed.date < lastFeed.date) {
-    throw new Error(
-      `This feed (${feed.date}) is older than the published one (${lastFeed.date}). Start from ${at(FEED_FOLDER)}.`,
-    );
-  }
+  const [host, today] = [folderAt(out), dateAt(epochMs)];
+  const feed = readStoredFeed(openFolder(gtfs));
+  checkDates(feed, at(FEED_FOLDER), today);
   const file = checkFeed(feed);
-  const last = readJsonFile(manifestSchema, at(MANIFEST_FILE));
+  const last = readJsonFile(manifestSchema, host, MANIFEST_FILE);
   // Against the dataset that riders have, since the published feed may have been edited in place.
-  const inUse = last ? publishedTrips(at(datasetFileName(last.version))) : [];
-  checkLosses(inUse, feed.trips, acceptedLosses);
+  const inUse = last ? publishedTrips(host, datasetFileName(last.version)) : [];
+  refuseLosses(newLosses(inUse, feed), acceptedLosses);
 
   const datasetAs = (version: string) => Buffer.from(JSON.stringify({ ...file, version }));
-  const dataset = entryFor(datasetAs, dateAt(epochMs), last);
+  const dataset = entryFor({ nameAs: datasetFileName, bytesAs: datasetAs }, host, today, last);
+  if (dataset.fileSize > MAX_DATASET_BYTES) {
+    throw new Error(
+      `The dataset has ${dataset.fileSize} bytes, and the app takes ${MAX_DATASET_BYTES} at most.`,
+    );
+  }
   const manifest: Manifest = {
     ...dataset,
     format: file.format,
     publishedAt: dataset.version === last?.version ? last.publishedAt : new Date(epochMs).toISOString(),
-    map: entryFor(() => map, dateAt(epochMs), last?.map),
+    confirmedOn: confirmedOnOf(feed.origins),
+    map: entryFor({ nameAs: mapFileName, bytesAs: () => map }, host, today, last?.map),
   };
 
   mkdirSync(out, { recursive: true });
   replaceFile(at(datasetFileName(dataset.version)), datasetAs(dataset.version));
   replaceFile(at(mapFileName(manifest.map.version)), map);
   replaceFile(at(CREDIT_FILE), creditText());
-  writeStoredFeed(at(FEED_FOLDER), feed);
+  writeStoredFeed(at(FEED_FOLDER), feed, today);
   // Last, so that it never names a file that is not there yet.
   replaceFile(at(MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`);
 
   const state = (now: HostedFile, before?: HostedFile) =>
     `${now.version} is ${now.version === before?.version ? 'unchanged' : 'new'}`;
   const outcome = `Dataset ${state(dataset, last)}. Map ${state(manifest.map, last?.map)}.`;
-  return { manifest, outcome, report: reportOn(feed, inUse, [outcome], epochMs) };
+  return { manifest, outcome, report: reportOn(feed, inUse, [outcome, ...feed.caveats]) };
 }

@@ -1,19 +1,30 @@
 import * as v from 'valibot';
 import { toServiceTime } from '../../src/transit/clock';
-import { datasetSchema, type Pattern } from '../../src/transit/dataset/format';
 import { DAY_TYPES, type DayType, type Trip } from '../../src/transit/model';
+import { withoutClosedStations } from '../feed';
+import type { Folder } from '../gtfs/folder';
 import { readJsonFile } from '../sources/shape';
 
-const timetableSchema = v.pick(datasetSchema, ['stations', 'lines', 'patterns']);
+const list = v.array(v.number());
+const named = v.array(v.object({ id: v.string() }));
+const trains = v.object({ gaps: list, timings: list, numbers: v.array(v.string()) });
+const patternSchema = v.object({
+  sections: v.array(v.object({ line: v.number(), stations: list })),
+  timings: v.array(list),
+  weekday: trains,
+  weekend: trains,
+});
+/** What every format of the dataset has in common, since riders may still have an earlier one. */
+const timetableSchema = v.object({ stations: named, lines: named, patterns: v.array(patternSchema) });
 
 function unpack(
   { stations, lines }: v.InferOutput<typeof timetableSchema>,
-  pattern: Pattern,
+  pattern: v.InferOutput<typeof patternSchema>,
   dayType: DayType,
   name: string,
 ): Trip[] {
   const { gaps, timings, numbers } = pattern[dayType];
-  const trainNos = numbers.map(list => list.split(','));
+  const trainNos = numbers.map(joined => joined.split(','));
   let start = 0;
   return gaps.flatMap((gap, train) => {
     const hops = [0, ...pattern.timings[timings[train]]];
@@ -33,10 +44,12 @@ function unpack(
 }
 
 /** The trips of a dataset file, or none if there is no such file. */
-export function publishedTrips(path: string): Trip[] {
-  const file = readJsonFile(timetableSchema, path);
+export function publishedTrips(folder: Folder, name: string): Trip[] {
+  const file = readJsonFile(timetableSchema, folder, name);
   if (!file) return [];
-  return file.patterns.flatMap((pattern, i) =>
-    DAY_TYPES.flatMap(dayType => unpack(file, pattern, dayType, `${i}/${dayType}`)),
+  return withoutClosedStations(
+    file.patterns.flatMap((pattern, i) =>
+      DAY_TYPES.flatMap(dayType => unpack(file, pattern, dayType, `${i}/${dayType}`)),
+    ),
   );
 }

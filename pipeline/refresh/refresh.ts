@@ -1,20 +1,34 @@
-import type { Link } from '../../src/transit/model';
+import type { Link, Mode } from '../../src/transit/model';
+import { refuseLosses } from '../checks/acceptance';
 import { checkFeed } from '../checks/checkFeed';
-import { checkLosses } from '../checks/losses';
+import { overdue } from '../checks/dates';
+import { firstLossesOf } from '../checks/losses';
 import { reportOn } from '../checks/report';
+import { isDecreed } from '../dataset/feedDataset';
 import type { Feed } from '../feed';
+import { dateAt } from '../gtfs/times';
 import { network } from '../network';
-import { sourcesOf } from '../sources';
 import type { Outside } from '../sources/source';
 import { collect } from './collect';
+import { Collection } from './collection';
 import type { Start } from './start';
 import { writeStoredFeed } from './storedFeed';
 
-/** Holidays and minutes on foot always come from data/, so a correction to them in a feed does not last. */
-function overruled({ holidays, links }: Feed): string[] {
+/** What a keeper has checked with the operators. */
+export interface ByHand {
+  acceptedLosses?: string[];
+  confirmed?: Mode[];
+}
+
+/** A correction to a feed's days off or minutes on foot does not last. */
+function overruled(last: Feed): string[] {
   const describe = (link: Link) => `${link.minutes} min from ${link.fromId} to ${link.toId}`;
-  const ours = new Set([...network.holidays, ...network.links.map(describe)]);
-  const others = [...holidays, ...links.map(describe)].filter(fact => !ours.has(fact));
+  const [ours, theirs] = [network, last].map(({ holidays, collectiveLeave, links }) => [
+    ...holidays.filter(isDecreed),
+    ...collectiveLeave.map(date => `leave on ${date}`),
+    ...links.map(describe),
+  ]);
+  const others = theirs.filter(fact => !ours.includes(fact));
   return others.length > 0
     ? [
         `Dropped from the last feed, since data/holidays.ts and data/interchanges.ts decide: ${others.join(', ')}.`,
@@ -22,19 +36,30 @@ function overruled({ holidays, links }: Feed): string[] {
     : [];
 }
 
-/** Collects and checks a feed, and only then writes it to `folder`. Returns the report. */
+/** Collects and checks a feed, and only then writes it to `folder`. With `alarms`, it is sound but needs a keeper. */
 export async function refresh(
   outside: Outside,
-  start: Start,
+  { last, notes }: Start,
   folder: string,
-  acceptedLosses: string[] = [],
-): Promise<string> {
-  const { feed, notes } = await collect(sourcesOf(outside), start.last, outside.progress);
-  if (start.last) notes.push(...overruled(start.last));
+  { acceptedLosses = [], confirmed = [] }: ByHand = {},
+): Promise<{ report: string; alarms: string[] }> {
+  const today = dateAt(outside.now());
+  const collection = new Collection(last, today);
+  await collect(outside, collection);
   outside.progress('Checking the feed');
+  collection.settle(acceptedLosses);
+  collection.confirmByHand(confirmed);
+  const feed = collection.feed();
   checkFeed(feed);
-  const before = start.last?.trips ?? [];
-  checkLosses(before, feed.trips, acceptedLosses);
-  writeStoredFeed(folder, feed);
-  return reportOn(feed, before, [...start.notes, ...notes], outside.now());
+  if (!last) refuseLosses(firstLossesOf(feed.trips), acceptedLosses);
+  writeStoredFeed(folder, feed, today);
+
+  const alarms = [...collection.alarms, ...overdue(feed.origins, today)];
+  const remarks = [
+    ...alarms.map(alarm => `**Needs attention.** ${alarm}`),
+    ...notes,
+    ...collection.notes,
+    ...(last ? overruled(last) : []),
+  ];
+  return { report: reportOn(feed, last?.trips ?? [], remarks), alarms };
 }

@@ -1,17 +1,17 @@
+import ky, { HTTPError } from 'ky';
 import type { GenericSchema } from 'valibot';
 import { readJson } from './shape';
-import type { Outside } from './source';
+import { MINUTES_A_SOURCE, Unavailable, type Visit } from './source';
 
 const TIMEOUT_MS = 60_000;
 /** About 10 times the largest answer today. */
 const MAX_MEGABYTES = 30;
-const BACKOFF_SECONDS = [2, 4, 8, 16, 32];
-const LONGEST_WAIT_SECONDS = 120;
+const RETRIES = 5;
+const PASSING_FAULTS = [408, 429, ...Array.from({ length: 100 }, (_, i) => 500 + i)];
 
-type Waiting = Pick<Outside, 'now' | 'sleep' | 'progress'>;
 type Headers = Record<string, string>;
 
-async function textOf({ body }: Response): Promise<string> {
+async function textOf({ body }: Response, signal: AbortSignal): Promise<string> {
   let size = 0;
   const limit = new TransformStream<Uint8Array, Uint8Array>({
     transform(chunk, output) {
@@ -20,39 +20,41 @@ async function textOf({ body }: Response): Promise<string> {
       output.enqueue(chunk);
     },
   });
-  return new Response(body?.pipeThrough(limit)).text();
+  return new Response(body?.pipeThrough(limit, { signal })).text();
 }
 
-/** Retry-After is either seconds or a date. */
-function secondsAsked(response: Response, now: number): number {
-  const after = response.headers.get('retry-after') ?? '';
-  return /^\d*$/.test(after) ? Number(after) : Math.ceil((Date.parse(after) - now) / 1000) || 0;
+function causeOf(error: Error, { deadline }: Visit): string {
+  if (deadline.aborted) return `the source has used up its ${MINUTES_A_SOURCE} minutes`;
+  if (error instanceof HTTPError) return `HTTP ${error.response.status}`;
+  return (error.cause as Error | undefined)?.message || error.message;
 }
 
-/** Says who is asking, waits when told to slow down, and takes any other refusal as final. */
-export async function getText(outside: Waiting, url: string, headers: Headers = {}): Promise<string> {
+/** Says who is asking, retries a passing fault no sooner than it is told to, and takes a refusal as final. */
+export async function getText(visit: Visit, url: string, headers: Headers = {}): Promise<string> {
   try {
-    for (let attempt = 0; ; attempt++) {
-      const response = await fetch(url, {
-        headers: { 'user-agent': 'sambung-pipeline', ...headers },
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      });
-      if (response.ok) return await textOf(response);
-      await response.body?.cancel();
-      const wait = Math.max(BACKOFF_SECONDS[attempt] ?? Infinity, secondsAsked(response, outside.now()));
-      if (response.status !== 429 || wait > LONGEST_WAIT_SECONDS) throw new Error(`HTTP ${response.status}`);
-      outside.progress(`  asked to slow down: waiting ${wait} s`);
-      await outside.sleep(wait * 1000);
-    }
+    const response = await ky(url, {
+      headers: { 'user-agent': 'sambung-pipeline', ...headers },
+      signal: visit.deadline,
+      timeout: TIMEOUT_MS,
+      retry: {
+        limit: RETRIES,
+        statusCodes: PASSING_FAULTS,
+        retryOnTimeout: true,
+        delay: attempt => visit.firstRetryMs * 2 ** (attempt - 1),
+      },
+      hooks: {
+        beforeRetry: [({ error }) => visit.progress(`  trying again after ${causeOf(error, visit)}`)],
+      },
+    });
+    return await textOf(response, visit.deadline);
   } catch (error) {
-    const { message, cause } = error as Error & { cause?: Error };
-    throw new Error(`${url}: ${cause?.message || message}.`);
+    throw new Unavailable(`${url}: ${causeOf(error as Error, visit)}.`);
   }
 }
 
 export const getJson = async <S extends GenericSchema>(
-  outside: Waiting,
+  visit: Visit,
   url: string,
   schema: S,
   headers?: Headers,
-) => readJson(schema, await getText(outside, url, headers), url);
+) => readJson(schema, await getText(visit, url, headers), url);

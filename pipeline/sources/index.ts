@@ -15,16 +15,13 @@ export const LIVE_ADDRESSES: Outside['addresses'] = {
 /** Progress goes to standard error, so that standard output is the report alone. */
 export const outsideAt = (addresses: Outside['addresses']): Outside => ({
   addresses,
+  firstRetryMs: 2000,
   now: Date.now,
   sleep,
   progress: console.error,
 });
 
-export type Sources = Record<'krlBoards' | 'krlCopy' | 'mrt' | 'lrt', Source>;
-
-export const sourcesOf = (outside: Outside): Sources => ({
-  krlBoards: { name: 'KRL operator', mode: 'KRL', open: () => openKrlBoards(outside) },
-  krlCopy: { name: 'KRL open copy', mode: 'KRL', open: () => openKrlCopy(outside) },
-  mrt: { name: 'MRT operator', mode: 'MRT', open: () => openMrtFeed(outside) },
-  lrt: { name: 'LRT open copy', mode: 'LRT', open: () => openLrtCopy(outside) },
-});
+export const KRL_BOARDS: Source = { name: 'KRL operator', mode: 'KRL', isCopy: false, open: openKrlBoards };
+export const KRL_COPY: Source = { name: 'KRL open copy', mode: 'KRL', isCopy: true, open: openKrlCopy };
+export const MRT_FEED: Source = { name: 'MRT operator', mode: 'MRT', isCopy: false, open: openMrtFeed };
+export const LRT_COPY: Source = { name: 'LRT open copy', mode: 'LRT', isCopy: true, open: openLrtCopy };

@@ -5,7 +5,7 @@ import type { Call, FeedTrip } from '../feed';
 import { AS_SPREADSHEETS_SAVE } from '../gtfs/table';
 import { callAt, dateAt, readSeconds } from '../gtfs/times';
 import { getJson, getText } from './http';
-import type { Offer, Outside } from './source';
+import type { Offer, Visit } from './source';
 import { codesOf, stationsOf } from './stations';
 import { tripsOf, waysOf, type Way } from './unnumbered';
 
@@ -55,11 +55,11 @@ export async function readWay(way: Way, readFile: (name: string) => Promise<stri
 }
 
 /** The files carry no date, so the folder's last commit gives it. All are read at that commit. */
-export async function openLrtCopy(outside: Outside): Promise<Offer> {
-  const { openCopyApi, openCopyFiles } = outside.addresses;
-  const headers = outside.githubToken ? { authorization: `Bearer ${outside.githubToken}` } : undefined;
+export async function openLrtCopy(visit: Visit): Promise<Offer> {
+  const { openCopyApi, openCopyFiles } = visit.addresses;
+  const headers = visit.githubToken ? { authorization: `Bearer ${visit.githubToken}` } : undefined;
   const [{ sha, commit }] = await getJson(
-    outside,
+    visit,
     `${openCopyApi}/commits?path=${LRT_COPY_FOLDER}&per_page=1`,
     lastCommit,
     headers,
@@ -70,19 +70,19 @@ export async function openLrtCopy(outside: Outside): Promise<Offer> {
     async readTrips() {
       const stations = stationsOf('LRT');
       const files = await getJson(
-        outside,
+        visit,
         `${openCopyApi}/contents/${LRT_COPY_FOLDER}?ref=${sha}`,
         listing,
         headers,
       );
       const codes = files.flatMap(({ name }) => FILE_NAME.exec(name)?.[1] ?? []);
-      stations.requireAll(codes.map(code => stations.idOf(code)));
+      // Only known stations' files are read, so a new one would pass unseen.
+      codes.forEach(code => stations.idOf(code));
 
       const trips: FeedTrip[] = [];
-      const readFile = (name: string) =>
-        getText(outside, `${openCopyFiles}/${sha}/${LRT_COPY_FOLDER}/${name}`);
+      const readFile = (name: string) => getText(visit, `${openCopyFiles}/${sha}/${LRT_COPY_FOLDER}/${name}`);
       for (const way of waysOf('LRT')) {
-        outside.progress(`  ${way.line.name} line to ${way.terminusId}, ${way.dayType}`);
+        visit.progress(`  ${way.line.name} line to ${way.terminusId}, ${way.dayType}`);
         trips.push(...(await readWay(way, readFile)));
       }
       return trips;

@@ -4,7 +4,7 @@ import type { Call } from '../feed';
 import { callAt, dateAt, readSeconds, secondsOf } from '../gtfs/times';
 import { getJson } from './http';
 import { shaped } from './shape';
-import type { Offer, Outside } from './source';
+import type { Offer, Visit } from './source';
 import { stationsOf } from './stations';
 import { tripsOf, waysOf, type Way } from './unnumbered';
 
@@ -56,21 +56,22 @@ function boardOf(way: Way, stationId: string, row?: StationRow): Call[] {
     .map(seconds => callAt(stationId, seconds));
 }
 
-export async function openMrtFeed(outside: Outside): Promise<Offer> {
-  const url = `${outside.addresses.mrt}/datum?pagination[limit]=100`;
-  const { data } = await getJson(outside, url, v.object({ data: v.array(v.unknown()) }));
+export async function openMrtFeed(visit: Visit): Promise<Offer> {
+  const url = `${visit.addresses.mrt}/datum?pagination[limit]=100`;
+  const { data } = await getJson(visit, url, v.object({ data: v.array(v.unknown()) }));
   const rows = shaped(
     v.pipe(v.array(stationRow), v.nonEmpty('it lists no station')),
     data.filter(isStation),
     url,
   );
+  const edited = Math.max(...rows.map(row => Date.parse(row.updatedAt)));
   return {
-    date: dateAt(Math.max(...rows.map(row => Date.parse(row.updatedAt)))),
+    // A row dated in the future was edited by now at the latest.
+    date: dateAt(Math.min(edited, visit.now())),
     dayTypes: DAY_TYPES,
     async readTrips() {
       const stations = stationsOf('MRT');
       const byId = new Map(rows.map(row => [stations.idOf(String(row.id), row.name), row]));
-      stations.requireAll(byId.keys());
       return waysOf('MRT').flatMap(way =>
         tripsOf(way, chain(way.stationIds.map(id => boardOf(way, id, byId.get(id))))),
       );

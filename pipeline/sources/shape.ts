@@ -1,5 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import * as v from 'valibot';
+import type { Folder } from '../gtfs/folder';
 
 /** Returns the content as the schema reads it, or throws one line that says where it differs. */
 export function shaped<S extends v.GenericSchema>(
@@ -18,5 +19,7 @@ export const readJson = <S extends v.GenericSchema>(schema: S, text: string, wha
   shaped(schema, shaped(v.pipe(v.string(), v.parseJson()), text, what), what);
 
 /** Nothing if there is no such file. */
-export const readJsonFile = <S extends v.GenericSchema>(schema: S, path: string) =>
-  existsSync(path) ? readJson(schema, new TextDecoder().decode(readFileSync(path)), path) : undefined;
+export function readJsonFile<S extends v.GenericSchema>(schema: S, folder: Folder, file: string) {
+  const bytes = folder.read(file);
+  return bytes && readJson(schema, new TextDecoder().decode(bytes), join(folder.path, file));
+}

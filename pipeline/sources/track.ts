@@ -23,3 +23,12 @@ export const stopsBetween = (
   from: { stationId: string },
   to: { stationId: string },
 ): number => tracks.get(lineId)?.get(from.stationId)?.get(to.stationId) ?? Infinity;
+
+/** The first station on the way from one call to the next, whether or not the train stops there. */
+export function stationAfter(lineId: string, from: { stationId: string }, to: { stationId: string }): string {
+  const stops = stopsBetween(lineId, from, to);
+  for (const [stationId, count] of tracks.get(lineId)?.get(from.stationId) ?? []) {
+    if (count === 1 && stopsBetween(lineId, { stationId }, to) < stops) return stationId;
+  }
+  return to.stationId;
+}

@@ -2,7 +2,6 @@ import { secondsIntoTerminus } from '../../data/operators';
 import { DAY_TYPES, type DayType, type Line, type Mode } from '../../src/transit/model';
 import type { Call, FeedTrip } from '../feed';
 import { callAt, secondsOf } from '../gtfs/times';
-import { NetworkChange } from './source';
 import { linesOf } from './stations';
 
 /** One direction of a line on one day type. MRT and LRT list departures by these, with no train numbers. */
@@ -34,7 +33,7 @@ function withArrival({ stationIds, terminusId, dayType }: Way, calls: Call[]): C
   if (nextId in secondsIntoTerminus) {
     return [...calls, callAt(nextId, secondsOf(last) + secondsIntoTerminus[nextId], false)];
   }
-  if (nextId === terminusId) throw new NetworkChange(`Add the run time into ${nextId} to data/operators.ts.`);
+  if (nextId === terminusId) throw new Error(`Add the run time into ${nextId} to data/operators.ts.`);
   throw new Error(`The ${dayType} ${last.time} from ${last.stationId} has no time at ${nextId}.`);
 }
 

@@ -13,7 +13,8 @@ export const soundFeed = () => ({
     continuesAs: undefined,
     stops: trip.stops.map(call => ({ ...call, seconds: 30, exact: true })),
   })),
-  holidays: ['2027-08-17'],
+  holidays: ['2027-03-08', '2027-06-01', '2027-08-17'],
+  collectiveLeave: ['2027-03-09'],
   links: network.links,
   origins: [],
   held: [],
@@ -21,6 +22,6 @@ export const soundFeed = () => ({
 
 export function folderOf(feed) {
   const folder = scratchFolder();
-  writeStoredFeed(folder, feed);
+  writeStoredFeed(folder, feed, feed.date);
   return folder;
 }

@@ -52,7 +52,7 @@ test.each([
 });
 
 test('names a missing folder or file', () => {
-  expect(() => readFeed('nowhere')).toThrow('nowhere: there is no such folder.');
+  expect(() => readFeed('nowhere')).toThrow('nowhere: there is no such folder or zip file.');
   expect(() => readFeed(sampleWith({ 'trips.txt': null }))).toThrow('trips.txt: the file is missing.');
 });
 

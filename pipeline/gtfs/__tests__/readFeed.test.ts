@@ -139,6 +139,18 @@ test('leaves out a call where nobody may get on or off', () => {
   expect(timingOf(readFeed(sampleWith({ 'stop_times.txt': text })).trips[2])).toBe('a 23:58, b 24:22');
 });
 
+test('an arrival before the departure is told, and one after it is refused', () => {
+  const arriving = time => {
+    const text = SAMPLE['stop_times.txt']
+      .replace('timepoint', '$&,arrival_time')
+      .replace('c,2,1', `$&,${time}`);
+    return readFeed(sampleWith({ 'stop_times.txt': text }));
+  };
+  expect(arriving('5:12')).toEqual(plain());
+  expect(arriving('05:10').caveats).toEqual([expect.stringContaining('line 3: arrival_time is before')]);
+  expect(() => arriving('05:14')).toThrow('line 3: arrival_time 05:14 is after departure_time 05:12');
+});
+
 describeWithRecords('the recorded feed', () => {
   test('is read whole', () => {
     const { trips } = readFeed(RECORDED_FEED);

@@ -1,7 +1,6 @@
 import { timingOf } from '../../feed';
 import { readScript } from '../krl/openCopy';
 import { krlTrips } from '../krl/trains';
-import { NetworkChange } from '../source';
 
 /** Board rows from "du 05:00, grg 05:03". */
 const train = (trainNo, departures, destination, arrival, lineId = 'krl-cikarang') =>
@@ -50,9 +49,9 @@ test.each([
   );
 });
 
-test('stops the run at an unknown terminus, or a route that no line has', () => {
-  expect(() => tripsOf(train('1', 'ckr 06:00', 'KARAWANG', '06:20'))).toThrow(/KARAWANG.*data\/stations\.ts/);
-  expect(() => tripsOf(train('1', 'ckr 06:00', 'BOGOR', '08:20'))).toThrow(NetworkChange);
+test('fails at an unknown terminus, or a route that no line has', () => {
+  expect(() => tripsOf(train('1', 'ckr 06:00', 'KARAWANG', '06:20'))).toThrow('New KRL station: KARAWANG');
+  expect(() => tripsOf(train('1', 'ckr 06:00', 'BOGOR', '08:20'))).toThrow('no line in data/lines.ts');
 });
 
 describe('through trains', () => {

@@ -58,5 +58,5 @@ test('names a new or vanished station', async () => {
   await expect(tripsOf([...rows, { ...rows[0], id: 77, name: 'Thamrin' }])).rejects.toThrow(
     'New MRT station: Thamrin (77)',
   );
-  await expect(tripsOf(rows.slice(1))).rejects.toThrow('Vanished MRT station: mrt-lbb');
+  await expect(tripsOf(rows.slice(1))).rejects.toThrow('mrt-lbb has no weekday trains');
 });

@@ -18,9 +18,11 @@ export async function outsideWith(answer, stamp = '2027-01-12T06:00') {
     ...server,
     requests,
     waits,
+    firstRetryMs: 0,
+    deadline: new AbortController().signal,
     now: () => inJakarta(stamp),
     sleep: async ms => waits.push(ms),
-    progress: jest.fn(),
+    progress() {},
   };
 }
 

@@ -3,10 +3,11 @@ import { boardLines, otherStations } from '../../../data/krl';
 import { dayTypeOf, openCalendar } from '../../../src/transit/calendar';
 import { dayOf, isWeekend, minuteAt, serviceDayOf } from '../../../src/transit/clock';
 import type { DayType } from '../../../src/transit/model';
+import { isOpen } from '../../feed';
 import { dateAt } from '../../gtfs/times';
 import { network } from '../../network';
 import { getJson } from '../http';
-import type { Offer, Outside } from '../source';
+import { Unavailable, type Offer, type Visit } from '../source';
 import { codesOf } from '../stations';
 import { krlStations, krlTrips, squeezed, type BoardRow } from './trains';
 
@@ -28,45 +29,46 @@ function dayTypeShown(epochMs: number): DayType {
   const minute = minuteAt(epochMs);
   const dayType = dayTypeOf(openCalendar(network).kindOf(serviceDayOf(minute)), 'KRL');
   if ((dayType === 'weekend') !== isWeekend(dayOf(minute))) {
-    throw new Error('On a holiday, or in the night between two day types, the boards could show either.');
+    throw new Unavailable(
+      'On a holiday, or in the night between two day types, the boards could show either.',
+    );
   }
   return dayType;
 }
 
-async function readBoards(outside: Outside): Promise<BoardRow[]> {
-  const { data: listed } = await getJson(outside, `${outside.addresses.krl}/stations`, stationList);
-  krlStations.requireAll(
-    listed
-      .filter(
-        row => row.group_wil === GREATER_JAKARTA && row.fg_enable && !otherStations.includes(row.sta_id),
-      )
-      .map(row => krlStations.idOf(row.sta_id, row.sta_name)),
-  );
+async function readBoards(visit: Visit): Promise<BoardRow[]> {
+  const { data: listed } = await getJson(visit, `${visit.addresses.krl}/stations`, stationList);
+  const stationIds = listed
+    .filter(row => row.group_wil === GREATER_JAKARTA && row.fg_enable && !otherStations.includes(row.sta_id))
+    .map(row => krlStations.idOf(row.sta_id, row.sta_name))
+    .filter(isOpen);
 
   const rows: BoardRow[] = [];
-  for (const [i, stationId] of krlStations.ids.entries()) {
+  for (const [i, stationId] of stationIds.entries()) {
     const [code] = codesOf(stationId);
-    await outside.sleep(PACE_MS);
-    outside.progress(`  board ${i + 1} of ${krlStations.ids.length}: ${code}`);
-    const url = `${outside.addresses.krl}/schedules?stationid=${code}&timefrom=00:00&timeto=23:59`;
-    for (const row of (await getJson(outside, url, board)).data) {
+    await visit.sleep(PACE_MS);
+    visit.progress(`  board ${i + 1} of ${stationIds.length}: ${code}`);
+    const url = `${visit.addresses.krl}/schedules?stationid=${code}&timefrom=00:00&timeto=23:59`;
+    for (const row of (await getJson(visit, url, board)).data) {
       const lineId = lineIds.get(squeezed(row.ka_name));
       const { train_id: trainNo, time_est: time, dest: destination, dest_time: arrival } = row;
       if (lineId) rows.push({ trainNo, lineId, stationId, time, destination, arrival });
     }
   }
-  krlStations.requireAll(rows.map(row => row.stationId));
+  if (rows.length === 0) throw new Error('Its boards have no train.');
   return rows;
 }
 
-export async function openKrlBoards(outside: Outside): Promise<Offer> {
-  const dayType = dayTypeShown(outside.now());
+export async function openKrlBoards(visit: Visit): Promise<Offer> {
+  const dayType = dayTypeShown(visit.now());
   return {
-    date: dateAt(outside.now()),
+    date: dateAt(visit.now()),
     dayTypes: [dayType],
     async readTrips() {
-      const rows = await readBoards(outside);
-      if (dayTypeShown(outside.now()) !== dayType) throw new Error('The day type changed during the run.');
+      const rows = await readBoards(visit);
+      if (dayTypeShown(visit.now()) !== dayType) {
+        throw new Unavailable('The day type changed during the run.');
+      }
       return krlTrips(rows, dayType);
     },
   };

@@ -5,7 +5,7 @@ import { DAY_TYPES, type DayType } from '../../../src/transit/model';
 import { dateAt } from '../../gtfs/times';
 import { getText } from '../http';
 import { shaped } from '../shape';
-import type { Offer, Outside } from '../source';
+import type { Offer, Visit } from '../source';
 import { linesOf } from '../stations';
 import { krlStations, krlTrips, type BoardRow } from './trains';
 
@@ -63,8 +63,8 @@ export function readScript(sql: string): (BoardRow & { dayType: DayType })[] {
   });
 }
 
-export async function openKrlCopy(outside: Outside): Promise<Offer> {
-  const sql = await getText(outside, `${outside.addresses.openCopyFiles}/HEAD/${KRL_COPY_FILE}`);
+export async function openKrlCopy(visit: Visit): Promise<Offer> {
+  const sql = await getText(visit, `${visit.addresses.openCopyFiles}/HEAD/${KRL_COPY_FILE}`);
   const fetched = Date.parse(/^-- Dump fetched (\S+Z)/m.exec(sql)?.[1] ?? '');
   if (Number.isNaN(fetched)) throw new Error('The script does not say when its boards were fetched.');
   return {
@@ -72,7 +72,6 @@ export async function openKrlCopy(outside: Outside): Promise<Offer> {
     dayTypes: DAY_TYPES,
     async readTrips() {
       const rows = readScript(sql);
-      krlStations.requireAll(rows.map(row => row.stationId));
       return DAY_TYPES.flatMap(dayType =>
         krlTrips(
           rows.filter(row => row.dayType === dayType),

@@ -1,9 +1,8 @@
 import { closedCalls } from '../../../data/krl';
 import { stationsOn, type DayType } from '../../../src/transit/model';
-import type { Call, FeedTrip } from '../../feed';
+import { isOpen, type Call, type FeedTrip } from '../../feed';
 import { callAt, readSeconds, secondsOf } from '../../gtfs/times';
 import { network } from '../../network';
-import { NetworkChange } from '../source';
 import { linesOf, newStation, stationsOf } from '../stations';
 import { stopsBetween } from '../track';
 import { joinThroughTrains } from './through';
@@ -41,9 +40,7 @@ function lineOf({ trainNo, lineId }: BoardRow, calls: Call[]): string {
   const fitting = lines.filter(line => calls.every(call => line.stationIds.has(call.stationId)));
   if (fitting.length === 0) {
     const stations = calls.map(call => call.stationId).join(', ');
-    throw new NetworkChange(
-      `KRL train ${trainNo} calls at ${stations}, and no line in data/lines.ts has them all.`,
-    );
+    throw new Error(`KRL train ${trainNo} calls at ${stations}, and no line in data/lines.ts has them all.`);
   }
   return (fitting.find(line => line.id === lineId) ?? fitting[0]).id;
 }
@@ -84,7 +81,7 @@ export function krlTrips(rows: BoardRow[], dayType: DayType): FeedTrip[] {
     if (!/^[\w/-]+$/.test(row.trainNo)) {
       throw new Error(`${JSON.stringify(row.trainNo)} is not a train number.`);
     }
-    if (closedCalls[row.stationId]?.includes(row.trainNo)) continue;
+    if (!isOpen(row.stationId) || closedCalls[row.stationId]?.includes(row.trainNo)) continue;
     if (!trains.has(row.trainNo)) trains.set(row.trainNo, []);
     trains.get(row.trainNo)?.push(row);
   }

@@ -1,0 +1,43 @@
+import { describeLosses, notAccepted } from '../checks/acceptance';
+import type { Loss } from '../checks/losses';
+import { timingOf } from '../feed';
+import { KRL_BOARDS } from '../sources';
+import type { HeldPart, Part } from './parts';
+
+const DAYS_FOR_NEW_BOARDS = 2;
+/** More than a week of weekdays, or two weekends: longer than a holiday or engineering works last. */
+const DAYS_FOR_A_LOSS = 6;
+
+/** Trains that would replace those in force. */
+export interface Change {
+  from: Part;
+  to: HeldPart;
+  losses: Loss[];
+}
+
+function newTimingsOf({ from, to }: Change): string[] {
+  const known = new Set(from.trips.map(timingOf));
+  return to.trips.map(timingOf).filter(timing => !known.has(timing));
+}
+
+/** Most KRL trains run every day, so Saturday's boards can second the new times on Friday's. */
+function isSeconded(change: Change, others: Change[]): boolean {
+  const [ours, theirs] = [newTimingsOf(change), new Set(others.flatMap(newTimingsOf))];
+  return ours.filter(timing => theirs.has(timing)).length > ours.length / 2;
+}
+
+/** Why a change must wait, if it must. */
+export function reasonToHold(change: Change, others: Change[], accepted: string[]): string | undefined {
+  const { daysSeen, origin } = change.to;
+  const until = (days: number) => `until they have been seen on ${days} days (so far ${daysSeen}).`;
+  if (change.losses.length === 0) {
+    // The other sources give a timetable, but boards give one day, which may be an odd one.
+    const isOneDay = origin.source === KRL_BOARDS.name && daysSeen < DAYS_FOR_NEW_BOARDS;
+    return isOneDay && !isSeconded(change, others) ? until(DAYS_FOR_NEW_BOARDS) : undefined;
+  }
+  const losses = notAccepted(change.losses, accepted);
+  if (losses.some(loss => loss.grave)) return `until they are accepted by hand. ${describeLosses(losses)}`;
+  if (losses.length > 0 && daysSeen < DAYS_FOR_A_LOSS) {
+    return `${until(DAYS_FOR_A_LOSS)} ${describeLosses(losses)}`;
+  }
+}
