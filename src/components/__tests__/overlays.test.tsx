@@ -57,9 +57,9 @@ it('tells of a sheet’s closing once, after it has slid out', async () => {
 
 it('puts the keyboard away at the first tap on the scrim, and closes at the next', () => {
   const dismiss = { label: 'Cancel', onPress: jest.fn() };
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true).mockReturnValueOnce(false);
   const putAway = jest.spyOn(Keyboard, 'dismiss');
   renderPart(<Dialog title="Rename" confirm={confirm} dismiss={dismiss} />);
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true).mockReturnValueOnce(false);
   function tapScrim() {
     fireEvent.press(screen.UNSAFE_getByProps({ tabIndex: -1 }));
     return [putAway.mock.calls.length, dismiss.onPress.mock.calls.length];
