@@ -9,7 +9,7 @@ import { buildLocalDataset } from '../dataset/localDataset';
 import { readExtra, readModes, readTime } from '../plan/arguments';
 import { answerLine } from '../plan/batch';
 import { allJourneys, directions } from '../plan/directions';
-import { readStation } from '../plan/readStation';
+import { readEnd, readStation } from '../plan/readStation';
 import { run } from './run';
 
 const USAGE =
@@ -48,10 +48,13 @@ run(async () => {
   const dataset = openDataset(file);
   const wording = createWording(language, dataset);
   if (!values.batch) {
-    const [originId, destinationId] = positionals.map(text => readStation(dataset, wording, text));
+    const originId = readStation(dataset, wording, positionals[0]);
+    const { stationId: destinationId, placeName } = readEnd(dataset, wording, positionals[1]);
     if (originId === destinationId) throw new Error(wording.t('plan.sameStation'));
-    const answer = values.all ? allJourneys : directions;
-    return console.log(answer(dataset, wording, { originId, destinationId, modes, kind, at, extra }));
+    const query = { originId, destinationId, modes, kind, at, extra } as const;
+    return console.log(
+      values.all ? allJourneys(dataset, wording, query) : directions(dataset, wording, query, placeName),
+    );
   }
 
   console.error(source);

@@ -13,6 +13,7 @@ import type { Dataset } from '../../src/transit/dataset/open';
 import { dayList } from '../../src/transit/dayList';
 import { chargesOf, totalOf } from '../../src/transit/fares';
 import { itineraryOf } from '../../src/transit/itinerary';
+import { exitFor } from '../../src/transit/places';
 import { modesNeeded, plan } from '../../src/transit/planner';
 import type { Query } from '../../src/transit/query';
 
@@ -25,12 +26,13 @@ function noRoute(dataset: Dataset, { t }: Wording, query: Query): string {
 }
 
 /** The answer to a search as plain text, in the words of the result screen. */
-export function directions(dataset: Dataset, wording: Wording, query: Query): string {
+export function directions(dataset: Dataset, wording: Wording, query: Query, place?: string): string {
   const { t, time } = wording;
   const lead = openingJourney(dataset, query, LONG_AGO);
   if (!lead) return `${wording.ends(query)}\n\n${noRoute(dataset, wording, query)}`;
   const journeys = query.kind === 'depart' ? plan(dataset, query) : [lead];
   const tags = tagsAmong(journeys, journeys);
+  const exit = exitFor(dataset, place, query.destinationId);
   const blocks = journeys.map(journey => {
     const tag = tagOf(tags, journey);
     const later = laterStart(dataset, query, journey);
@@ -39,6 +41,7 @@ export function directions(dataset: Dataset, wording: Wording, query: Query): st
       tag && `== ${t(`route.${tag}`)}`,
       isLate && `${t('route.tooEarly', { time: clockText(query.at) })} ${t('route.earliest')}`,
       fullText(wording, itineraryOf(dataset, query, journey), unmarkedDayOf(query, journey, LONG_AGO)),
+      exit && t('journey.exit', { exit, place }),
       later && t('route.laterStart', { time: time(later.depart), arrive: time(later.arrive) }),
     ];
   });

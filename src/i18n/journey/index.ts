@@ -2,7 +2,7 @@ export { fareText } from './fareText';
 export { footText, onwardText, otherWayText, type FootText } from './footText';
 export { nextStepText } from './nextStepText';
 export { fullText, shareText } from './plainText';
-export { rideText, type SectionText } from './rideText';
+export { rideText, trainText, type SectionText } from './rideText';
 export {
   dayNote,
   durationText,

@@ -1,5 +1,6 @@
 import type { Heading } from '../../transit/courses';
 import type { Ride } from '../../transit/itinerary';
+import type { TrainSign } from '../../transit/model';
 import type { Section } from '../../transit/trains';
 import { REASONS, type WrongTrain } from '../../transit/wrongTrains';
 import { dotted, type Wording } from '../wording';
@@ -7,7 +8,6 @@ import { dotted, type Wording } from '../wording';
 export interface SectionText {
   direction: string;
   line: string;
-  /** Its number and where it ends, as far as they add to the direction. */
   train?: string;
   length: string;
 }
@@ -17,7 +17,12 @@ export function trackText({ t }: Wording, { track }: Ride): string | undefined {
   return track?.platform && t('journey.platform', { number: track.platform });
 }
 
-function trainText({ t, name, sign }: Wording, { heading, trainNo }: Section): string | undefined {
+/** A train's number and where it ends, as far as they add to its direction. */
+export function trainText(
+  { t, name, sign }: Wording,
+  heading: Omit<TrainSign, 'trainNo'>,
+  trainNo: string,
+): string | undefined {
   const viaAddsNothing = (heading.viaId ?? heading.direction) === heading.direction && !heading.skipsVia;
   if (viaAddsNothing && heading.destinationId === heading.direction) {
     return trainNo ? t('common.trainNo', { number: trainNo }) : undefined;
@@ -32,7 +37,7 @@ function sectionText(wording: Wording, section: Section): SectionText {
   return {
     direction: wording.towards(heading.direction),
     line: wording.line(heading.lineId),
-    train: trainText(wording, section),
+    train: trainText(wording, heading, section.trainNo),
     length: `${wording.counted('journey.stops', calls.length - 1)} · ${wording.roughly}${wording.duration(minutes)}`,
   };
 }

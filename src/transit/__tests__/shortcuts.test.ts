@@ -22,6 +22,22 @@ describe('changes are tried only at hubs', () => {
     );
   });
 
+  it('needs one where the second gets past, and then waits to change its number', () => {
+    const trains = [
+      'red: a 07:00, b 07:05, z 07:30',
+      'red: x 07:00, b 07:08, z 07:10 > red: z 07:40, y 07:45',
+      'mrt: v 12:00, w 12:05',
+    ];
+    expect(lead(trains, { walks: [['z', 'w', 30]] })).toBe('a 07:00 b 07:05, b 07:08 z 07:10');
+  });
+
+  it('needs one before the first train ends, or after the second starts, where there is no time there', () => {
+    expect(lead(['red: a 07:00, b 07:05, c 07:10', 'red: x 07:00, b 07:08, c 07:12, z 07:20'])).toBe(
+      'a 07:00 b 07:05, b 07:08 z 07:20',
+    );
+    expect(lead([first, 'red: b 07:06, c 07:14, z 07:20'])).toBe('a 07:00 c 07:10, c 07:14 z 07:20');
+  });
+
   it('needs one where the hub beside it leaves no time to change', () => {
     expect(besideHub([first, 'red: x 07:00, b 07:08, c 07:12, z 07:20'], 0)).toBe(
       'a 07:00 b 07:05, b 07:08 z 07:20',

@@ -53,7 +53,11 @@ export function PlanScreen() {
       />
       {editing === 'when' && <TimeSheet when={when} kind={kind} onConfirm={setWhen} onClose={close} />}
       {editing && editing !== 'when' && (
-        <StationPicker title={t(PROMPTS[editing])} onPick={id => setEnd(editing, id)} onClose={close} />
+        <StationPicker
+          title={t(PROMPTS[editing])}
+          onPick={(id, placeName) => setEnd(editing, id, placeName)}
+          onClose={close}
+        />
       )}
     </TabScreen>
   );

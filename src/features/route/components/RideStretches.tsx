@@ -43,7 +43,7 @@ export const RideStretches = memo(({ ride, isPast, aboardAt, onOpenStation }: Pr
           name={name}
           kind={opens ? 'major' : 'minor'}
           ink={isBehind || !opens ? 'quiet' : 'text'}
-          spoken={i === 0 ? t('journey.boardAt', { station: name }) : name}
+          spoken={opens ? t(i === 0 ? 'journey.boardAt' : 'journey.stayAt', { station: name }) : name}
           tag={i === 0 ? text.track : opens ? t('journey.stay') : undefined}
           dotColour={colour}
           rail={{ colour }}

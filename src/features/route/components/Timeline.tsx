@@ -1,9 +1,11 @@
+import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWording } from '../../../components/common';
-import { Card } from '../../../components/ui';
+import { Card, Icon, Row, Text } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
 import { space, useColours } from '../../../theme';
+import { exitFor } from '../../../transit/places';
 import { progressOf } from '../../../transit/progress';
 import { lastCallOf } from '../../../transit/trains';
 import type { Result } from '../result';
@@ -16,9 +18,10 @@ export function Timeline(result: Result) {
   const { t, time, station } = useWording();
   const dataset = useDataset();
   const colours = useColours();
-  const { itinerary, now, onOpenStation } = result;
+  const { itinerary, now, placeName, onOpenStation } = result;
   const { journey, rides, lastWalk } = itinerary;
   const progress = progressOf(itinerary, now);
+  const exit = exitFor(dataset, placeName, journey.destinationId);
   const startsOnFoot = rides.length === 0 || rides[0].approach !== undefined;
 
   return (
@@ -67,10 +70,17 @@ export function Timeline(result: Result) {
           dotColour={colours.quiet}
         />
       )}
+      {exit !== undefined && (
+        <Row style={styles.exit}>
+          <Icon glyph={faRightFromBracket} size={14} />
+          <Text type="label">{t('journey.exit', { exit, place: placeName })}</Text>
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  exit: { marginTop: space.s },
   card: { gap: 0, paddingHorizontal: space.s + space.xs, paddingVertical: space.s },
 });

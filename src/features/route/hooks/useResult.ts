@@ -38,9 +38,11 @@ export function useResult(params: StackParams['RouteResult']) {
     };
   }, [dataset, query, chosen]);
 
+  // A changed journey is kept as it was chosen, so that the rider goes on being told.
+  const toKeep = upset?.kind === 'cancelled' ? itinerary?.journey : chosen;
   useEffect(() => {
-    if (chosen) keep({ query, journey: chosen, placeName });
-  }, [query, chosen, placeName]);
+    if (toKeep) keep({ query, journey: toKeep, placeName });
+  }, [query, toKeep, placeName]);
 
   return {
     query,

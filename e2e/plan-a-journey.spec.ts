@@ -1,13 +1,14 @@
 import { expect, test } from './support/test';
 
 const timeIn = label => /\d\d:\d\d/.exec(label)[0];
-const firstBoarding = app => app.button(/, board at /).first();
+const firstBoarding = app => app.button(/, Board at /).first();
 
-test('acceptance 1: a fresh install plans a Bogor line trip in airplane mode', async ({ app }) => {
+test('acceptance 1: a fresh install plans a Bogor line journey in airplane mode', async ({ app }) => {
   await app.open({ online: false });
   await app.findRoute('Bogor', 'Tebet');
-  await expect(app.button(/^At ≈?06:\d\d, board at Bogor: KRL Bogor Line/)).toBeVisible();
-  await expect(app.button(/^Get off at Tebet at ≈?07:\d\d, after 15 stops/)).toBeVisible();
+  await expect(app.button(/^≈?06:\d\d, Board at Bogor/)).toBeVisible();
+  await expect(app.button(/^Towards Jakarta Kota KRL Bogor Line .*15\sstops/)).toBeVisible();
+  await expect(app.button(/^≈?07:\d\d, Get off at Tebet/)).toBeVisible();
 });
 
 test('acceptance 2: with MRT off there is no route to the MRT, and one tap switches it on', async ({
@@ -18,7 +19,7 @@ test('acceptance 2: with MRT off there is no route to the MRT, and one tap switc
   await app.findRoute('Bogor', 'Blok M');
   await expect(app.text('No route with the selected modes')).toBeVisible();
   await app.tap('Switch on MRT');
-  await expect(app.button(/^Get off at Blok M/)).toBeVisible();
+  await expect(app.button(/Get off at Blok M/)).toBeVisible();
   await app.tap('Back');
   await expect(app.role('checkbox', 'MRT')).toBeChecked();
 });
@@ -26,14 +27,15 @@ test('acceptance 2: with MRT off there is no route to the MRT, and one tap switc
 test('acceptance 3: a change at Manggarai shows its steps in the current language', async ({ app }) => {
   await app.open();
   await app.findRoute('Depok', 'Sudirman');
-  await expect(app.role('heading', 'Change at Manggarai')).toBeVisible();
-  await expect(app.text('Board at track 1 or 2, towards Tanah Abang.')).toBeVisible();
+  await expect(app.text('Go down to the ground floor.')).toBeVisible();
+  await expect(app.button(/Board at Manggarai, Usually track 1–2/)).toBeVisible();
   await app.tap('Back');
   await app.tap('Settings');
   await app.role('radio', 'Bahasa Indonesia').tap();
   await app.tap('Kembali');
   await app.tap('Cari rute');
-  await expect(app.text('Naik dari jalur 1 atau 2, arah Tanah Abang.')).toBeVisible();
+  await expect(app.text('Turun sampai lantai dasar.')).toBeVisible();
+  await expect(app.button(/Naik di Manggarai, Biasanya jalur 1–2/)).toBeVisible();
 });
 
 test('acceptance 4: Peak PM sets 17:30, and the first leg leaves no earlier', async ({ app }) => {
@@ -49,7 +51,7 @@ test('acceptance 4: Peak PM sets 17:30, and the first leg leaves no earlier', as
 test('acceptance 5: at 23:59 the first train of the next day is marked "+1 day"', async ({ app }) => {
   await app.open({ now: '2027-01-12T23:59' });
   await app.findRoute('Bogor', 'Jakarta Kota');
-  await expect(firstBoarding(app)).toHaveAccessibleName(/^At ≈?04:0\d \(\+1 day\)/);
-  await expect(firstBoarding(app)).toContainText('+1 day');
-  await expect(app.text('the last connection of the night has gone')).toBeVisible();
+  await expect(firstBoarding(app)).toHaveAccessibleName(/^≈?04:0\d/);
+  await expect(app.text('+1 day')).toHaveCount(1);
+  await expect(app.text(/The last journey, at 23:13, has gone|We expect no more journeys/)).toBeVisible();
 });
