@@ -11,7 +11,7 @@ async function openSheet(app, now) {
 test('the whole sheet fits a small phone, and a time that has passed moves no control', async ({ app }) => {
   await openSheet(app, '2027-01-12T08:00');
   const back = app.button('Minute back by one');
-  for (const control of [app.role('radio', 'Depart now'), back, app.button('Use the current time')]) {
+  for (const control of [app.role('radio', 'Arrive by'), back, app.button('Use the current time')]) {
     await expect(control).toBeInViewport({ ratio: 1 });
   }
   const place = await centreOf(back);
@@ -64,4 +64,22 @@ test('a double tap on the time row opens the sheet and sets nothing', async ({ a
     await doubleTap(app.button(/^Depart: Now/), { gapMs });
     await app.tap('Use the current time');
   }
+});
+
+test('reopens on "Arrive by", which "Depart now" undoes, and a board does not offer it', async ({ app }) => {
+  await openSheet(app, '2027-01-12T07:21');
+  await app.role('radio', 'Arrive by').tap();
+  await app.tap('Arrive today by 08:30');
+  await app.tap('Arrive by: Today, 08:30 WIB');
+  await expect(app.role('radio', 'Arrive by')).toBeChecked();
+  await app.role('radio', 'Depart now').tap();
+  await app.tap('Use the current time');
+  await expect(app.button('Depart: Now, 07:21 WIB')).toBeVisible();
+
+  await app.tab('Timetable');
+  await app.tap('Choose a station');
+  await app.pickStation('Duri');
+  await app.tap(/07:21 WIB/);
+  await expect(app.role('radio', 'Depart now')).toBeVisible();
+  await expect(app.role('radio', 'Arrive by')).toBeHidden();
 });

@@ -1,4 +1,4 @@
 export { BookmarkToggle } from './components/BookmarkToggle';
 export { useOpenSaved } from './hooks/useOpenSaved';
 export { SavedScreen } from './screens/SavedScreen';
-export { goneStations, useBookmarks, type Bookmark } from './useBookmarks';
+export { useBookmarks, type Bookmark } from './useBookmarks';

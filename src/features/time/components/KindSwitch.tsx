@@ -23,6 +23,8 @@ export function KindSwitch({ kind, onChange }: { kind: TimeKind; onChange(kind: 
 const useStyles = themedStyles(colours => ({
   track: {
     flexGrow: 2,
+    // Without a basis, a phone gives a row whose children grow the whole line.
+    flexBasis: '60%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     maxWidth: '100%',
