@@ -23,7 +23,7 @@ test('acceptance 9: bookmark a route, reopen it from Saved, and swipe it away', 
 
   await app.tab('Saved');
   await app.tap(/^Bogor → Tebet/);
-  await expect(app.button(/^At ≈?15:\d\d, board at Bogor/)).toBeVisible();
+  await expect(app.button(/^≈?15:\d\d, Board at Bogor/)).toBeVisible();
   await app.tap('Back');
   await expect(app.button('From: Bogor')).toBeVisible();
 
@@ -53,7 +53,9 @@ test('a long press renames, up to 40 characters, and the name stays plain text',
   await app.tap('Save');
   await app.restart();
   await app.tab('Saved');
-  await expect(app.text(/^<b>/)).toHaveText(`<b>{{x}}</b> $t(saved.title) ${'a'.repeat(11)}`);
+  await expect(app.button(/^<b>/).getByText(/^<b>/)).toHaveText(
+    `<b>{{x}}</b> $t(saved.title) ${'a'.repeat(11)}`,
+  );
 });
 
 test('flags and keeps a route whose station has gone, and outlives a damaged neighbour', async ({ app }) => {
