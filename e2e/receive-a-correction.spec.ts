@@ -35,8 +35,8 @@ test(`${NEEDS_RECORDS} a time corrected in a spreadsheet is published, and reach
   await app.open({ stored: { settings: { theme: 'system', autoUpdate: false, enabledModes: ['KRL'] } } });
   await updateTo(app, rehearsed);
   await app.findRoute('Bogor', 'Tebet');
-  const boarding = app.button(/, board at Bogor/);
-  const [time] = /\d\d:\d\d/.exec(await boarding.getAttribute('aria-label'));
+  const summary = app.role('group', /^Leave at/);
+  const [time] = /\d\d:\d\d/.exec(await summary.getAttribute('aria-label'));
   await app.tap('Back');
 
   const later = toServiceTime(fromServiceTime(time) + 1);
@@ -50,5 +50,5 @@ test(`${NEEDS_RECORDS} a time corrected in a spreadsheet is published, and reach
 
   await updateTo(app, await publishWith('data:publish', '--gtfs', gtfs, '--out', folder));
   await app.tap('Find route');
-  await expect(boarding).toHaveAccessibleName(new RegExp(`^At ${later}, `));
+  await expect(summary).toHaveAccessibleName(new RegExp(`^Leave at ${later} `));
 });

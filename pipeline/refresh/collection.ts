@@ -38,13 +38,16 @@ export class Collection {
     last: StoredFeed | undefined,
     readonly today: string,
   ) {
+    const hasStarted = last !== undefined && last.date <= today;
     this.inForce =
-      last?.origins.map(origin => ({
-        origin: distrustFuture(origin, today),
-        trips: tripsIn(origin, last.trips),
-      })) ?? [];
+      last?.origins.map(origin => {
+        const trips = tripsIn(origin, last.trips);
+        // An edit to a feed that has yet to start is no correction, so the source's own trains replace it.
+        const digest = hasStarted ? origin.digest : digestOf(trips);
+        return { origin: distrustFuture({ ...origin, digest }, today), trips };
+      }) ?? [];
     this.held = last?.held.filter(part => !isFromFuture(part.origin, today)) ?? [];
-    this.date = last && last.date <= today ? last.date : today;
+    this.date = hasStarted ? last.date : today;
   }
 
   /** The date of an operator's newest records, in force or held. Empty if it has none. */

@@ -26,6 +26,12 @@ function expectRun({ riders, alarms }, ...expected) {
   expect(alarms).toEqual(expected.map(alarm => expect.stringMatching(alarm)));
 }
 
+function edit(name, text, replacement) {
+  const path = join(world.host, 'gtfs', name);
+  writeFileSync(path, readFileSync(path, 'utf8').replaceAll(text, replacement));
+}
+const correctATime = () => edit('stop_times.txt', '06:00:00,06:00:00,mrt-lbb', '05:59:00,05:59:00,mrt-lbb');
+
 describe('a first run', () => {
   test('publishes the real trains', () => {
     expectRun(usual);
@@ -91,6 +97,12 @@ describe('riders keep their trains when', () => {
     expectRun(await world.run(MONDAY, operatorRefuses));
   });
 
+  test('the host’s feed has been edited to start in June', async () => {
+    correctATime();
+    edit('calendar.txt', '20270110', '20270601');
+    expectRun(await world.run(MONDAY, operatorRefuses));
+  });
+
   test('an open copy is dated in June', async () => {
     world.write('KRL', 150, delayed({}, 3));
     expectRun(await world.run(MONDAY, operatorRefuses), /2027-06-09, is in the future/);
@@ -135,9 +147,7 @@ describe('a real change', () => {
   });
 
   test('replaces a correction, which has lasted until then', async () => {
-    const path = join(world.host, 'gtfs/stop_times.txt');
-    const text = readFileSync(path, 'utf8');
-    writeFileSync(path, text.replace('06:00:00,06:00:00,mrt-lbb', '05:59:00,05:59:00,mrt-lbb'));
+    correctATime();
     expect((await world.run(MONDAY, operatorRefuses)).riders.join()).toContain('mrt-lbb 05:59');
     world.change(delayed({ mode: 'MRT' }, 2));
     world.write('MRT', TUESDAY);
@@ -207,6 +217,9 @@ test('a suspended line that is accepted leaves its stations without trains, unti
   world.write('KRL', MONDAY, without({ lineId }));
   const { riders } = await world.run(MONDAY, { ...operatorRefuses, acceptedLosses: [lineId] });
   expect(riders).toEqual(listed(without({ lineId })(world.truth)));
+  expect(buildLocalDataset(join(world.host, 'gtfs')).source).toMatch(
+    /No weekday train stops at [^.]*krl-tpk/,
+  );
   world.write('KRL', TUESDAY);
   expectRun(await world.run(TUESDAY, operatorRefuses));
 });

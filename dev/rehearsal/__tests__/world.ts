@@ -25,13 +25,12 @@ export const listed = rows =>
 
 /** The operators' real trains, what the sources make of them, and the host that the pipeline publishes to. */
 export class World {
-  truth = thinTimetable();
   krlCodes = stationsOf('KRL').ids.map(id => codesOf(id)[0]);
   /** By operator: the KRL and LRT open copies, and the MRT's feed. */
   written = {};
 
-  constructor(host) {
-    this.host = host;
+  constructor(host, truth = thinTimetable()) {
+    Object.assign(this, { host, truth });
     ['KRL', 'MRT', 'LRT'].forEach(mode => this.write(mode, 0));
   }
 

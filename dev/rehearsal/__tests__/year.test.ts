@@ -1,7 +1,7 @@
 import { DAY_TYPES, MODES } from '../../../src/transit/model';
 import { scratchFolder } from '../../testing/scratch';
 import { aChange, aFault, aMisprint, roll, SEED } from './events';
-import { delayed, only, thinTimetable } from './trains';
+import { delayed, only, thinTimetable, without } from './trains';
 import { dateOn, dayTypeOn, listed, World } from './world';
 
 // A year makes 50,000 requests, so here they skip the socket. The weeks' tests go through it.
@@ -34,8 +34,8 @@ const isIn =
     text.startsWith(mode.toLowerCase()) && text.includes(dayType);
 
 test(`a year of faults and changes publishes no bad day, and takes in every change (seed ${SEED})`, async () => {
-  const world = new World(scratchFolder());
-  const base = thinTimetable();
+  const base = without({ start: '17:30' })(thinTimetable());
+  const world = new World(scratchFolder(), base);
   const services = Object.fromEntries(MODES.map(mode => [mode, { shift: 0 }]));
   const slots = MODES.flatMap(mode => DAY_TYPES.map(dayType => ({ mode, dayType, isCurrent: true })));
   const isCurrent = mode => slots.every(slot => slot.mode !== mode || slot.isCurrent);

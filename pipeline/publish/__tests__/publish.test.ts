@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import * as v from 'valibot';
 import { contentsOf, scratchFolder } from '../../../dev/testing/scratch';
 import { fromServiceTime, toServiceTime } from '../../../src/transit/clock';
-import { checkDataset } from '../../../src/transit/dataset/check';
+import { checkDataset, MAX_DATASET_BYTES } from '../../../src/transit/dataset/check';
 import { FORMAT } from '../../../src/transit/dataset/format';
 import { manifestSchema } from '../../../src/transit/dataset/manifest';
 import { folderOf, soundFeed } from '../../checks/__tests__/soundFeed';
@@ -167,6 +167,7 @@ test.each([
         origins: [{ mode: 'MRT', dayType: 'weekday', source: '', date: '2072-01-04', digest: '' }],
       }),
   ],
+  ['and the app takes', () => folderOf(renumbered('9'.repeat(MAX_DATASET_BYTES)))],
   ['--accept-loss mrt-north-south', () => folderOf(halfTheMrt())],
   [
     'Estimated times are never published',
