@@ -62,7 +62,7 @@ onRecordedFeed(() => {
   }) => {
     await search(app, 'krl-boo', 'krl-jakk', '12:00');
     await app.tap('All departures');
-    await expect(row(app, /^12:0/).first()).toBeInViewport();
+    await expect(row(app, /^12:11/)).toBeInViewport();
     await app.tap('First');
     await expect(row(app, /^04:00 .*Has left/)).toBeInViewport();
     await app.page.getByRole('dialog').getByRole('button', { name: 'Last 23:13' }).tap();
