@@ -1,10 +1,11 @@
 import { mkdirSync, rmSync } from 'node:fs';
+import { checkOnPhones } from '../dev/phone/check';
 import { run } from '../pipeline/cli/run';
 import { buildBundle, checkBundle, megabytes } from './phone/bundle';
 import { checkAutolinking, checkCodegen } from './phone/linking';
 import { OUTPUT, PLATFORMS } from './phone/tools';
 
-run(() => {
+run(async () => {
   rmSync(OUTPUT, { recursive: true, force: true });
   mkdirSync(OUTPUT, { recursive: true });
   for (const platform of PLATFORMS) {
@@ -15,5 +16,6 @@ run(() => {
       `${platform}: ${bundle.sources.length} modules, ${megabytes(bundle.bytecodeBytes)} of bytecode`,
     );
     checkBundle(bundle);
+    await checkOnPhones(platform);
   }
 });

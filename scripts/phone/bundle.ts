@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative, sep } from 'node:path';
 import { execute, OUTPUT, reactNative, type Platform } from './tools';
 
@@ -13,6 +13,14 @@ const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** What a bundle built here names as its hosts, whatever `.env` says. No name under .invalid can exist. */
+export const ADDRESSES = {
+  SAMBUNG_DATASET_URL: 'https://datasets.invalid/sambung',
+  SAMBUNG_FEEDBACK_URL: 'https://feedback.invalid/',
+};
+
+export const bundlePath = (platform: Platform, kind = 'bundle') => `${OUTPUT}/${platform}.${kind}`;
+
 export const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
 
 export interface Bundle {
@@ -23,7 +31,9 @@ export interface Bundle {
 
 /** Runs Metro and Hermes with the flags of Gradle's release build. */
 export function buildBundle(platform: Platform): Bundle {
-  const [script, sourceMap, bytecode] = ['bundle', 'map', 'hbc'].map(kind => `${OUTPUT}/${platform}.${kind}`);
+  const [script, sourceMap, bytecode] = ['bundle', 'map', 'hbc'].map(kind => bundlePath(platform, kind));
+  mkdirSync(OUTPUT, { recursive: true });
+  Object.assign(process.env, ADDRESSES);
   reactNative(
     'bundle',
     ...['--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],

@@ -1,0 +1,68 @@
+import type { App } from './app';
+import { ignore, ignoring } from './runtime';
+
+export const constants = (values: object) => ({ ...values, getConstants: () => values });
+export const EMITTER = ignoring('addListener', 'removeListeners');
+
+const ignoringAllBut = (methods: object) =>
+  new Proxy(methods, { get: (_, name) => Reflect.get(methods, name) ?? ignore });
+
+interface Exception {
+  message: string;
+  stack: { methodName: string; file: string; lineNumber: number }[];
+}
+
+/** Of the oldest phones that the app runs on. */
+const SYSTEM_VERSIONS = { android: { Version: 24 }, ios: { osVersion: '15.1', interfaceIdiom: 'phone' } };
+
+/** React Native's own native modules. */
+export function coreModules({ js, phone, surface }: App) {
+  const { platform, screen } = phone.model;
+  const sizeOfPng = (uri: string) =>
+    [16, 20].map(at => phone.readFile(uri.replace('file://', '')).readUInt32BE(at));
+  return {
+    // Each flag keeps its default.
+    NativeReactNativeFeatureFlagsCxx: ignoringAllBut({}),
+    [platform === 'ios' ? 'NativeAnimatedTurboModule' : 'NativeAnimatedModule']: ignoringAllBut({
+      startAnimatingNode: (_id: number, _node: number, _config: object, end: (how: object) => void) =>
+        js.later(() => end({ finished: true })),
+    }),
+    NativeDOMCxx: surface.dom,
+    NativeMicrotasksCxx: { queueMicrotask: js.queueMicrotask },
+    PlatformConstants: constants({
+      ...SYSTEM_VERSIONS[platform],
+      reactNativeVersion: { major: 0, minor: 86, patch: 3 },
+    }),
+    SourceCode: constants({ scriptURL: null }),
+    DeviceInfo: constants({ Dimensions: { window: screen, screen } }),
+    ExceptionsManager: {
+      reportException: ({ message, stack }: Exception) =>
+        js.complain(
+          [
+            message.split('\n\n')[0],
+            ...stack.map(at => `  at ${at.methodName} (${at.file}:${at.lineNumber})`),
+          ].join('\n'),
+        ),
+    },
+    KeyboardObserver: EMITTER,
+    LinkingManager: EMITTER,
+    AppState: { ...EMITTER, ...constants({ initialAppState: 'active' }), ...ignoring('getCurrentAppState') },
+    Appearance: { ...EMITTER, ...ignoring('setColorScheme'), getColorScheme: () => 'light' },
+    StatusBarManager: ignoringAllBut(constants({})),
+    ImageLoader: {
+      getSize: js.promising((uri: string) => {
+        const [width, height] = sizeOfPng(uri);
+        return platform === 'ios' ? [width, height] : { width, height };
+      }),
+    },
+    PermissionsAndroid: {
+      checkPermission: js.promising(() => false),
+      requestMultiplePermissions: js.promising(([first]: string[]) => ({ [first]: 'granted' })),
+    },
+    ShareModule: { share: js.promising(({ message }: { message: string }) => phone.shared.push(message)) },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions: ({ message }: { message: string }) => phone.shared.push(message),
+    },
+    HeadlessJsTaskSupport: ignoring('notifyTaskFinished'),
+  };
+}
