@@ -38,7 +38,7 @@ function timeLaunch(rider: Rider): Figures {
   return time(rider, rider.t('plan.find'), () => rider.phone.openApp(), 0);
 }
 
-function saveRoutes({ records, clock }: Phone) {
+function saveRoutes({ disk, clock }: Phone) {
   const [origin, ...others] = openDataset(JSON.parse(readFileSync(BUNDLED_DATASET, 'utf8'))).stations;
   const now = new Date(clock.now).toISOString();
   const bookmarks = others.slice(-SAVED_ROUTES).map(({ id, name }) => ({
@@ -51,7 +51,7 @@ function saveRoutes({ records, clock }: Phone) {
     createdAt: now,
     lastUsedAt: now,
   }));
-  records.set('bookmarks', JSON.stringify({ version: 1, data: { bookmarks } }));
+  disk.records.set('bookmarks', JSON.stringify({ version: 1, data: { bookmarks } }));
 }
 
 /** Each step is the first of its kind since the launch, as it usually is for a rider. */
@@ -75,11 +75,11 @@ function timeSteps(phone: Phone): Record<string, Figures> {
   const version = phone.hosts.publish();
   phone.setOnline(true);
   phone.setOnline(false);
-  ['plan', 'journeys'].forEach(key => phone.records.delete(key));
+  ['plan', 'journeys'].forEach(key => phone.disk.records.delete(key));
   steps['launch, downloaded dataset'] = timeLaunch(rider);
   rider.expect(version);
 
-  phone.records.clear();
+  phone.disk.records.clear();
   saveRoutes(phone);
   steps[`launch, ${SAVED_ROUTES} saved routes`] = timeLaunch(rider);
   steps[`${SAVED_ROUTES} saved routes`] = timeTap(t('saved.title'), t('saved.hint'));

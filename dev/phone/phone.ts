@@ -5,6 +5,7 @@ import { Hosts } from './hosts';
 import type { Model } from './models';
 import { App } from './native/app';
 import { Clock } from './native/clock';
+import { Disk } from './native/disk';
 import { loadLayout, type LayOut } from './native/layout';
 import { networkState } from './native/network';
 
@@ -17,8 +18,7 @@ const SETTLE_MS = 1000;
 export class Phone {
   clock = new Clock(SWITCHED_ON);
   hosts = new Hosts();
-  records = new Map<string, string>();
-  files = new Map<string, Buffer>();
+  disk: Disk;
   /** What the app has handed to the system's share sheet. */
   shared: string[] = [];
   /** The background tasks that the app has yet to call finished. */
@@ -29,7 +29,9 @@ export class Phone {
     public model: Model,
     public bundle: Script,
     public layOut: LayOut,
-  ) {}
+  ) {
+    this.disk = new Disk(model.platform);
+  }
 
   static async of(model: Model): Promise<Phone> {
     const filename = bundlePath(model.platform);
@@ -71,11 +73,5 @@ export class Phone {
     else this.app.call('AppRegistry', 'startHeadlessTask', 1, 'BackgroundFetch', task);
     this.settle();
     if (this.runningTasks.size > 0) throw new Error('The background task did not finish.');
-  }
-
-  readFile(path: string): Buffer {
-    const file = this.files.get(path);
-    if (!file) throw new Error(`ENOENT: ${path}`);
-    return file;
   }
 }

@@ -150,7 +150,8 @@ const updateInTheBackground: Chapter = rider => {
 /** The system's transfer brings the records, and none of the files that they name. */
 const moveToANewPhone: Chapter = (rider, look) => {
   const { t, phone } = rider;
-  phone.files.clear();
+  phone.disk.keepOnlyBackup();
+  assert.equal(phone.disk.files.size, 0, 'The downloads should stay out of backups.');
   restartOffline(rider);
   look('Plan, on a new phone', t('updates.lost'));
   rider.tap(ROUTE_NAME);
@@ -160,7 +161,7 @@ const moveToANewPhone: Chapter = (rider, look) => {
   rider.expect(t('map.reason.offline'));
   phone.setOnline(true);
   rider.expect(t('map.cached'));
-  assert.equal(phone.files.size, 2, 'The dataset and the map should both be back.');
+  assert.equal(phone.disk.files.size, 2, 'The dataset and the map should both be back.');
 };
 
 const missTheLastTrain: Chapter = (rider, look) => {

@@ -1,11 +1,12 @@
+import { name } from '../../../app.json';
 import type { Phone } from '../phone';
 import { coreModules } from './core';
+import { diskModules } from './disk';
 import { libraryModules } from './libraries';
 import { networkModules } from './network';
 import { Runtime } from './runtime';
 import { ROOT_TAG, Surface } from './surface';
 import { workletModules } from './worklets';
-import { name } from '../../../app.json';
 
 /** One run of the app's process. Making it runs the bundle, which shows nothing until `show` is called. */
 export class App {
@@ -22,6 +23,7 @@ export class App {
       __nativeComponentRegistry__hasComponent: () => true,
       nativeModuleProxy: {
         ...coreModules(this),
+        ...diskModules(this),
         ...libraryModules(this),
         ...networkModules(this),
         ...workletModules(this.js),

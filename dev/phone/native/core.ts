@@ -19,7 +19,7 @@ const SYSTEM_VERSIONS = { android: { Version: 24 }, ios: { osVersion: '15.1', in
 export function coreModules({ js, phone, surface }: App) {
   const { platform, screen } = phone.model;
   const sizeOfPng = (uri: string) =>
-    [16, 20].map(at => phone.readFile(uri.replace('file://', '')).readUInt32BE(at));
+    [16, 20].map(at => phone.disk.read(uri.replace('file://', '')).readUInt32BE(at));
   return {
     // Each flag keeps its default.
     NativeReactNativeFeatureFlagsCxx: ignoringAllBut({}),

@@ -1,4 +1,6 @@
+import { X509Certificate } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
+import { rootCertificates } from 'node:tls';
 import { parseEnv } from 'node:util';
 import app from '../../../app.json';
 import { dependencies, version } from '../../../package.json';
@@ -15,6 +17,9 @@ const buildScript = readText('android/app/build.gradle');
 const activity = readText(`${MAIN}/java/id/sambung/app/MainActivity.kt`);
 
 const resources = file => readXml(`${RES}/${file}.xml`, 'resources');
+/** `reference` is as the manifest gives it, such as "@xml/backup_rules". */
+const readResource = (reference, tag, variant = 'main') =>
+  readXml(`android/app/src/${variant}/res/${reference.slice(1)}.xml`, tag);
 const byName = elements => Object.fromEntries(elements.map(element => [element.name, element['#text']]));
 const permissionsOf = (root, node) =>
   (root['uses-permission'] ?? []).filter(use => use.node === node).map(use => use.name.split('.').pop());
@@ -52,21 +57,48 @@ test('each permission that a library merges in is either asked for or removed', 
   );
 });
 
-test('nothing is backed up or copied to another phone, and nothing asks what led to the install', () => {
-  expect(application).toMatchObject({
-    allowBackup: 'false',
-    dataExtractionRules: '@xml/data_extraction_rules',
-  });
-  const [transfer] = readXml(`${RES}/xml/data_extraction_rules.xml`, 'data-extraction-rules')[
-    'device-transfer'
-  ];
-  expect(transfer.exclude.map(rule => rule.domain)).toEqual(['root', 'file', 'database', 'sharedpref']);
+test('a backup or a new phone gets the records and no files, on every version of Android', () => {
+  expect(application.allowBackup).toBe('true');
+  const rules = readResource(application.dataExtractionRules, 'data-extraction-rules');
+  const beforeAndroid12 = readResource(application.fullBackupContent, 'full-backup-content');
+  for (const rule of [rules['cloud-backup'][0], rules['device-transfer'][0], beforeAndroid12]) {
+    expect(rule).toEqual({ include: [{ domain: 'database', path: '.' }] });
+  }
+});
+
+test('nothing asks what led to the install', () => {
   expect(buildScript).toContain('exclude(group: "com.android.installreferrer")');
 });
 
-test("cleartext is left to React Native's Gradle plugin, which allows it in debug builds alone", () => {
-  expect(application.usesCleartextTraffic).toMatch(/^\$\{usesCleartextTraffic\}$/);
-  expect(application.networkSecurityConfig).toBeUndefined();
+test.each([
+  ['main', 'false'],
+  ['debug', 'true'],
+])(
+  "%s trusts the system's roots and Let's Encrypt's, and cleartext is %s",
+  (variant, cleartextTrafficPermitted) => {
+    expect(readResource(application.networkSecurityConfig, 'network-security-config', variant)).toEqual({
+      'base-config': [
+        {
+          cleartextTrafficPermitted,
+          'trust-anchors': [{ certificates: [{ src: 'system' }, { src: '@raw/isrg_root_x1' }] }],
+        },
+      ],
+    });
+  },
+);
+
+test("the added root is the ISRG Root X1 of Mozilla's list, which Node carries", () => {
+  const real = rootCertificates
+    .map(pem => new X509Certificate(pem))
+    .find(({ subject }) => subject.endsWith('CN=ISRG Root X1'));
+  expect(readText(`${RES}/raw/isrg_root_x1.pem`)).toBe(real.toString());
+});
+
+test.each([
+  'react-native-fs/android/src/main/java/com/rnfs/Downloader.java',
+  'react-native/ReactAndroid/src/main/java/com/facebook/react/modules/network/OkHttpClientProvider.kt',
+])('%s leaves trust to the system, and so to that configuration', source => {
+  expect(readText(`node_modules/${source}`)).not.toMatch(/SSLSocketFactory|TrustManager/i);
 });
 
 test('no key or password is in the project, and a release never takes the debug key', () => {
@@ -112,7 +144,7 @@ test("the launch screen and the window behind the app both have the page's colou
 test('the icon is adaptive, with a monochrome layer', () => {
   const icon = readXml(`${RES}/mipmap-anydpi-v26/ic_launcher.xml`, 'adaptive-icon');
   for (const layer of ['background', 'foreground', 'monochrome']) {
-    expect(readXml(`${RES}/${icon[layer][0].drawable.slice(1)}.xml`, 'vector').width).toBe('108dp');
+    expect(readResource(icon[layer][0].drawable, 'vector').width).toBe('108dp');
   }
 });
 

@@ -9,6 +9,15 @@ import { readJson, readPlist, readStrings, readText, readXcodeProject } from './
 const APP = 'ios/Sambung';
 const ASSETS = `${APP}/Images.xcassets`;
 const LOCATION_TEXT = 'NSLocationWhenInUseUsageDescription';
+/** App Store Connect refuses an upload that links these calls with no purpose string (ITMS-90683). */
+const LINKED_BUT_UNUSED = [
+  ...['NSLocationAlwaysAndWhenInUseUsageDescription', 'NSLocationAlwaysUsageDescription'].map(key => [
+    key,
+    'react-native-geolocation-service/ios/LocationProvider.swift',
+    'requestAlwaysAuthorization',
+  ]),
+  ['NSPhotoLibraryUsageDescription', 'react-native-fs/RNFSManager.m', 'PHAsset'],
+];
 
 const info = readPlist(`${APP}/Info.plist`);
 const privacy = readPlist(`${APP}/PrivacyInfo.xcprivacy`);
@@ -46,19 +55,36 @@ test('the scene delegate that Info.plist names is compiled', () => {
   expect(filesOf('PBXSourcesBuildPhase')).toContain(`Sambung/${name}.swift`);
 });
 
-test('location while in use is the only permission, and is explained in each language', () => {
-  expect(Object.keys(info).filter(key => key.endsWith('UsageDescription'))).toEqual([LOCATION_TEXT]);
+const [english, indonesian] = info.CFBundleLocalizations.map(language =>
+  readStrings(`${APP}/${language}.lproj/InfoPlist.strings`),
+);
+
+test("each purpose string ships in each of the app's languages", () => {
   expect(info.CFBundleLocalizations).toEqual([...LANGUAGES].sort());
   expect(only('PBXProject').knownRegions).toEqual(expect.arrayContaining([...LANGUAGES]));
+  expect(filesOf('PBXResourcesBuildPhase')).toEqual(
+    expect.arrayContaining(LANGUAGES.map(language => `Sambung/${language}.lproj/InfoPlist.strings`)),
+  );
 
-  const [english, indonesian] = info.CFBundleLocalizations.map(language => {
-    const file = `Sambung/${language}.lproj/InfoPlist.strings`;
-    expect(filesOf('PBXResourcesBuildPhase')).toContain(file);
-    return readStrings(`ios/${file}`)[LOCATION_TEXT];
-  });
-  expect(english).toBe(info[LOCATION_TEXT]);
-  expect(english).toContain('nearest');
-  expect(indonesian).toContain('terdekat');
+  const purposes = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
+  expect(english).toEqual(Object.fromEntries(purposes));
+  expect(Object.keys(indonesian)).toEqual([LOCATION_TEXT, ...LINKED_BUT_UNUSED.map(([key]) => key)]);
+  expect(purposes.filter(([key, text]) => (indonesian[key] ?? text) === text)).toEqual([]);
+});
+
+test('the one prompt that riders see says what their location is for', () => {
+  expect(english[LOCATION_TEXT]).toContain('nearest');
+  expect(indonesian[LOCATION_TEXT]).toContain('terdekat');
+});
+
+test.each(LINKED_BUT_UNUSED)('%s is there because %s calls %s', (key, source, call) => {
+  expect(readText(`node_modules/${source}`)).toContain(call);
+  expect(info[key]).toContain('never');
+});
+
+test('React Native is told the theme, under the name that it listens for, when the app comes to the front', () => {
+  const [, name] = readText(`${APP}/SceneDelegate.swift`).match(/sceneDidBecomeActive.+Name\("(\w+)"/s);
+  expect(readText('node_modules/react-native/React/Base/RCTConstants.m')).toContain(`@"${name}"`);
 });
 
 test("the only background work is background-fetch's default task", () => {

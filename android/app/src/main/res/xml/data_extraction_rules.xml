@@ -1,9 +1,9 @@
-<!-- allowBackup stops backups to the cloud, but from Android 12 not the copy to a new phone. -->
+<!-- From Android 12. The rider's records are the app's only database, and what is not included stays behind. -->
 <data-extraction-rules>
+    <cloud-backup>
+        <include domain="database" path="." />
+    </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="database" path="." />
     </device-transfer>
 </data-extraction-rules>
