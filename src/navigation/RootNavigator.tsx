@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ErrorBoundary } from '../components/common';
 import { FeedbackScreen } from '../features/feedback';
 import { MapScreen } from '../features/map';
 import { NearestScreen } from '../features/nearest';
@@ -16,10 +18,12 @@ const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+/** A tab that fails leaves the others, and Settings through them, within reach. */
+const guarded = ({ children }: { children: ReactNode }) => <ErrorBoundary>{children}</ErrorBoundary>;
 
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={drawTabBar} screenLayout={guarded} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Plan" component={PlanScreen} />
       <Tab.Screen name="Timetable" component={TimetableScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
