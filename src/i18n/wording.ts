@@ -7,27 +7,30 @@ import type { Ends } from '../transit/query';
 
 /** LRT Jakarta is another system, so ours always goes by its full name. */
 const SYSTEM_NAMES: Record<Mode, string> = { KRL: 'KRL', MRT: 'MRT', LRT: 'LRT Jabodebek' };
-const PHRASES_KEPT = 2000;
 
 export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
-/** On Hermes one phrase costs i18next about as much as a search, and most are asked for again and again. */
-function remembering(translate: (key: string, values?: object) => string): TFunction {
-  const phrases = new Map<string, string>();
-  return ((key: string, values?: object) => {
-    const asked = values ? key + JSON.stringify(values) : key;
-    let phrase = phrases.get(asked);
-    if (phrase === undefined) {
-      if (phrases.size >= PHRASES_KEPT) phrases.clear();
-      phrases.set(asked, (phrase = translate(key, values)));
+/**
+ * On Hermes one phrase costs i18next about as much as a search. So each string is looked up once, and kept
+ * cut at its blanks: the even pieces are its words, and the odd ones name values.
+ */
+function withStringsKept(language: Language): TFunction {
+  const strings = new Map<string, string[]>();
+  return ((key: string, values: Record<string, unknown> = {}) => {
+    let pieces = strings.get(key);
+    if (!pieces) {
+      const text: string = i18n.getResource(language, 'translation', key);
+      strings.set(key, (pieces = text.split(/\{\{(\w+)\}\}/)));
     }
+    let phrase = pieces[0];
+    for (let i = 1; i < pieces.length; i += 2) phrase += `${values[pieces[i]]}${pieces[i + 1]}`;
     return phrase;
   }) as TFunction;
 }
 
 /** How the screens and the command line name a dataset's things in one language. */
 export function createWording(language: Language, dataset: Dataset) {
-  const t = remembering(i18n.getFixedT(language) as (key: string) => string);
+  const t = withStringsKept(language);
   const byName = new Map<string, Station[]>();
   dataset.stations.forEach(each => byName.set(each.name, (byName.get(each.name) ?? []).concat(each)));
   const namesakeOf = (one: Station) => byName.get(one.name)?.find(other => other !== one);

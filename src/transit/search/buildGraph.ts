@@ -79,8 +79,9 @@ export function addApproaches({ timings }: Pattern, start: Node) {
   for (let node = start; node.next; node = node.next) {
     const approach = approachOf(node.next.stop, node.stop);
     const hop = start.departureSlot - node.departureSlot;
-    for (let t = 0; t < timings.length; t++) {
-      if (timings[t][hop] < approach.length) approach.length = timings[t][hop];
+    for (let t = timings.length - 1; t >= 0; t--) {
+      const minutes = timings[t][hop];
+      if (minutes < approach.length) approach.length = minutes;
     }
   }
 }

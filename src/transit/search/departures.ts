@@ -27,7 +27,8 @@ export function departuresOf(schedule: Schedule, node: Node): number[] {
       departures[filled++] = ((ends[train] - minutesLeft[timings[train] + slot]) << TRAIN_BITS) | train;
     }
   }
-  return (node.departures = Array.from(departures.sort()));
+  // Hermes sorts a typed array faster, and reads a plain one faster.
+  return (node.departures = Array.prototype.slice.call(departures.sort()));
 }
 
 /** The place in `departures` of the first train at or after `time`, or their length. */
