@@ -1,12 +1,14 @@
 import { AppState } from 'react-native';
 import { showToast } from '../components/common';
 import { sendQueued } from '../features/feedback';
+import { forgetEnded } from '../features/kept';
 import { syncMap, useStoredMap } from '../features/map';
 import { checkIfDue, openInstalled, useDatasetMeta, useDownloadLost } from '../features/updates';
 import { i18n } from '../i18n';
 import { services } from '../services';
 import { discardLeftovers } from '../services/downloads';
 import { loadRecords } from '../store/storedStore';
+import { currentMinute } from '../store/useNow';
 import { restorePlanForm } from '../store/usePlanForm';
 import { languageInUse, useSettings, type Settings } from '../store/useSettings';
 import './records';
@@ -36,6 +38,7 @@ function syncInFront() {
 
 /** In turn, because the system allows about 30 s and the timetable matters most. */
 async function syncInBackground() {
+  await forgetEnded(currentMinute());
   if (!useSettings.getState().autoUpdate) return;
   await checkIfDue();
   await syncMap();
