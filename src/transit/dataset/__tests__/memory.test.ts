@@ -25,7 +25,7 @@ function shuttle({ line, stations }, calls, seed) {
 function installLargest(calls) {
   const { file } = estimatedDataset();
   const patterns = [...file.patterns];
-  for (let bytes = Buffer.byteLength(JSON.stringify(file)); bytes <= MAX_DATASET_BYTES; ) {
+  for (let bytes = Buffer.byteLength(JSON.stringify(file)); bytes <= MAX_DATASET_BYTES;) {
     patterns.push(shuttle(file.patterns[0].sections[0], calls, patterns.length));
     bytes += JSON.stringify(patterns.at(-1)).length + 1;
   }
@@ -39,5 +39,8 @@ test(`a dataset at the size limit is checked and laid out in a heap of ${HEAP_MB
 });
 
 test('one of that size whose long patterns would not fit is refused', () => {
-  expect(installLargest(250)).toMatchObject({ status: 1, stderr: expect.stringContaining('its patterns have over') });
+  expect(installLargest(250)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('its patterns have over'),
+  });
 });
