@@ -3,6 +3,7 @@ import { AppRegistry, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import Geolocation from 'react-native-geolocation-service';
 import app from '../app.json';
+import { i18n } from '../src/i18n';
 
 const registration = jest.spyOn(AppRegistry, 'registerComponent');
 const complaints = jest.spyOn(console, 'error');
@@ -21,7 +22,7 @@ async function launch() {
 
 async function choose(row, station) {
   await tap(row);
-  await user.paste(screen.getByPlaceholderText('Search stations'), station);
+  await user.paste(screen.getByPlaceholderText(i18n.t('stations.hint')), station);
   await tap(new RegExp(`^${station}[ ,]`));
 }
 
@@ -31,14 +32,14 @@ test("React Native's files are this platform's own", () => {
   expect(Platform.OS).toBe(global.PHONE);
 });
 
-test('a fresh install plans a trip in airplane mode', async () => {
+test('a fresh install plans a journey in airplane mode', async () => {
   await launch();
   await choose(/^From:/, 'Bogor');
   await choose(/^To:/, 'Blok M');
   await tap('Find route');
 
-  expect(await screen.findByRole('button', { name: /^At ≈?07:\d\d, board at Bogor: KRL/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Get off at Blok M.* at ≈?0[89]:\d\d/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^≈?07:\d\d, Board at Bogor/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^≈?0[89]:\d\d, Get off at Blok M/ })).toBeOnTheScreen();
 });
 
 test("the nearest station is found after this platform's own prompt", async () => {

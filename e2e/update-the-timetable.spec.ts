@@ -30,7 +30,7 @@ test('acceptance 10: a corrupt file shows the error and leaves the old version a
   await app.restart();
   await expectInUse(app, BUNDLED);
   await app.findRoute('Bogor', 'Tebet');
-  await expect(app.button(/^Get off at Tebet/)).toBeVisible();
+  await expect(app.button(/, Get off at Tebet/)).toBeVisible();
 });
 
 test('a newer dataset reaches the open screens, and is there after a restart offline', async ({
