@@ -48,7 +48,7 @@ export const paceTaps = page =>
   });
 
 /** Two real taps on one spot, whatever lies there by the second. They are `gapMs` apart however slow the machine. */
-export async function doubleTap(locator, { gapMs = 150, position } = {}) {
+export async function doubleTap(locator, { gapMs = 150, position, between } = {}) {
   const page = locator.page();
   const finger = position ?? (await centreOf(locator));
   const devtools = await page.context().newCDPSession(page);
@@ -61,6 +61,7 @@ export async function doubleTap(locator, { gapMs = 150, position } = {}) {
   }
   const start = Date.now();
   await tapAt(start);
+  await between?.();
   await page.evaluate(() => (window.isSecondTap = true));
   await page.waitForTimeout(Math.max(0, start + gapMs - Date.now()));
   await tapAt(start + gapMs);

@@ -9,6 +9,7 @@ export async function tour(app, language, look) {
   const visit = name => app.page.waitForTimeout(SETTLE_MS).then(() => look(name));
   const t = i18n.getFixedT(language);
   const starting = key => new RegExp(`^${t(key)}`);
+  const field = key => new RegExp(`^${t(key)}:`);
   const back = () => app.tap(t('common.back'));
   const [work, home, old] = {
     en: ['To work', 'Home from the market', 'Old office'],
@@ -23,16 +24,18 @@ export async function tour(app, language, look) {
   });
 
   await visit('plan-empty');
-  await app.tap(starting('plan.from'));
+  await app.tap(field('plan.from'));
   await visit('picker');
   await app.page.getByRole('textbox').fill('Surabaya');
   await visit('picker-empty');
   await app.page.getByRole('textbox').fill('dukuh');
   await visit('picker-search');
+  await app.page.getByRole('textbox').fill('bandara');
+  await visit('picker-place');
   await app.pickStation('Bogor');
   await app.tap(`${t('plan.to')}: ${t('plan.chooseDestination')}`);
   await app.pickStation('Blok M');
-  await app.tap(starting('plan.depart'));
+  await app.tap(field('plan.depart'));
   await app.role('radio', starting('time.peakAm')).tap();
   await visit('time');
   await app.tap(t('time.confirmToday', { time: '07:00' }));
@@ -42,7 +45,16 @@ export async function tour(app, language, look) {
   await visit('route-none');
   await app.tap(t('route.switchOn', { modes: 'MRT' }));
   await visit('route');
+  await app.tap(field('journey.fare'));
+  await visit('route-fare');
+  await app.tap(t('route.all'));
+  await visit('route-all');
+  await app.tap(t('common.close'));
+  await app.set({ now: '2027-01-12T07:50' });
+  await app.text(t('route.late')).first().scrollIntoViewIfNeeded();
+  await visit('route-under-way');
   await back();
+  await visit('plan-kept');
 
   await app.set({ location: 'off' });
   await app.tap(t('nearest.title'));
@@ -71,8 +83,16 @@ export async function tour(app, language, look) {
   await back();
   await app.set({ now: '2027-01-12T17:30' });
   await app.tap(t('plan.find'));
-  await app.page.getByRole('button', { expanded: false }).first().tap();
+  await app.page.getByRole('button', { expanded: false }).nth(1).tap();
   await visit('route-loop');
+  await back();
+  await app.set({ now: '2027-01-16T23:40' });
+  await app.tap(field('plan.from'));
+  await app.pickStation('Istora');
+  await app.tap(field('plan.to'));
+  await app.pickStation('Serpong');
+  await app.tap(t('plan.find'));
+  await visit('route-night');
   await back();
 
   await app.tab(t('map.tab'));

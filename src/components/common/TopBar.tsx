@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, themedStyles } from '../../theme';
 import { Text } from '../ui';
 
+const LONG_TITLE = 16;
+
 interface Props {
   title: string;
   wordmark?: boolean;
@@ -20,7 +22,7 @@ export function TopBar({ title, wordmark, leading, trailing }: Props) {
       <View style={[styles.middle, !leading && styles.flush]}>
         <Text
           role="heading"
-          type={wordmark ? 'wordmark' : 'heading'}
+          type={wordmark ? 'wordmark' : title.length > LONG_TITLE ? 'value' : 'heading'}
           ink={wordmark ? 'accent' : 'text'}
           centred={Boolean(leading)}
         >

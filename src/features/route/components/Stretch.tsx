@@ -3,10 +3,8 @@ import { View } from 'react-native';
 import { useWording } from '../../../components/common';
 import { Text, Touch } from '../../../components/ui';
 import { radius, size, space, themedStyles, type Colours } from '../../../theme';
-import { useTimeWidth } from '../hooks/useTimeWidth';
+import { isLargeText, useTimeWidth } from '../hooks/useTimeWidth';
 
-/** A time wider than this, in large text, leaves no room beside it, and goes above the station's name. */
-const WIDEST_TIME_COLUMN = 64;
 const RAIL_COLUMN = 28;
 const DOT = { major: 14, minor: 8, now: 14 };
 /** A station's row is a full target, which overlaps this much of what is above and below it. */
@@ -43,11 +41,12 @@ export function Stretch({
   const { t } = useWording();
   const styles = useStyles();
   const timeWidth = useTimeWidth();
-  const column = timeWidth > WIDEST_TIME_COLUMN ? 0 : timeWidth;
+  const column = isLargeText(timeWidth) ? 0 : timeWidth;
+  const margin = column + RAIL_COLUMN;
   const centre = { left: column + RAIL_COLUMN / 2 };
   const Box = onPress ? Touch : View;
   return (
-    <View style={{ paddingLeft: column + RAIL_COLUMN }}>
+    <View style={{ paddingLeft: margin }}>
       {rail && (
         <View style={[rail.colour ? [styles.rail, { backgroundColor: rail.colour }] : styles.path, centre]} />
       )}
@@ -57,15 +56,10 @@ export function Stretch({
         role={onPress ? 'button' : 'group'}
         aria-label={[time, spoken ?? name, tag].filter(Boolean).join(', ')}
         accessibilityHint={onPress && t('route.openTimetable')}
-        style={styles.row}
+        style={[styles.row, { marginLeft: -margin, paddingLeft: margin }]}
         onPress={onPress}
       >
-        <Text
-          type={kind === 'now' ? 'tag' : 'label'}
-          ink={ink}
-          tabular
-          style={column > 0 && [styles.time, { left: -column - RAIL_COLUMN }]}
-        >
+        <Text type={kind === 'now' ? 'tag' : 'label'} ink={ink} tabular style={column > 0 && styles.time}>
           {time}
         </Text>
         <Text type={kind === 'major' ? 'value' : 'label'} ink={ink}>
@@ -112,7 +106,7 @@ const useStyles = themedStyles(colours => {
       marginVertical: -OVERLAP,
       paddingVertical: OVERLAP + 3,
     },
-    time: { position: 'absolute', top: size.target / 2 - 10, lineHeight: 20 },
+    time: { position: 'absolute', left: 0, top: size.target / 2 - 10, lineHeight: 20 },
     tag: {
       paddingHorizontal: 5,
       paddingVertical: 1,

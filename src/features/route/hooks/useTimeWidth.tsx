@@ -31,4 +31,7 @@ export function TimeWidthProvider({ children }: { children: ReactNode }) {
 
 export const useTimeWidth = (): number => useContext(TimeWidthContext);
 
+/** A time this wide leaves no room beside it for a station's name. */
+export const isLargeText = (timeWidth: number): boolean => timeWidth > 64;
+
 const styles = StyleSheet.create({ unseen: { position: 'absolute', opacity: 0, pointerEvents: 'none' } });

@@ -19,9 +19,10 @@ import { ExtraTimeSheet } from '../../settings';
 import { StationGone } from '../../stations';
 import { NoRoute } from '../components/NoRoute';
 import { useResult } from '../hooks/useResult';
+import { isLargeText, TimeWidthProvider, useTimeWidth } from '../hooks/useTimeWidth';
 import { RouteView } from './RouteScreen.view';
 
-export function RouteScreen({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
+function Answer({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
   const wording = useWording();
   const { t } = wording;
   const dataset = useDataset();
@@ -29,6 +30,7 @@ export function RouteScreen({ route: { params }, navigation }: ScreenProps<'Rout
   const { query, itinerary, upset, choose, ask } = useResult(params);
   const [editsExtra, setEditsExtra] = useState(false);
   const editExtra = useCallback(() => setEditsExtra(true), []);
+  const fitsBar = !isLargeText(useTimeWidth());
   const known = dataset.hasEnds(query);
 
   const openStation = useCallback(
@@ -68,7 +70,7 @@ export function RouteScreen({ route: { params }, navigation }: ScreenProps<'Rout
     </>
   );
   return (
-    <StackScreen title={known ? wording.ends(query) : t('route.title')} trailing={actions}>
+    <StackScreen title={known && fitsBar ? wording.ends(query) : t('route.title')} trailing={actions}>
       {itinerary ? (
         <RouteView
           query={query}
@@ -90,3 +92,9 @@ export function RouteScreen({ route: { params }, navigation }: ScreenProps<'Rout
     </StackScreen>
   );
 }
+
+export const RouteScreen = (props: ScreenProps<'RouteResult'>) => (
+  <TimeWidthProvider>
+    <Answer {...props} />
+  </TimeWidthProvider>
+);

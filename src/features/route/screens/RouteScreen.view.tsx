@@ -11,19 +11,25 @@ import { NextStep } from '../components/NextStep';
 import { SummaryCard } from '../components/SummaryCard';
 import { Timeline } from '../components/Timeline';
 import { Warnings } from '../components/Warnings';
-import { TimeWidthProvider } from '../hooks/useTimeWidth';
+import { isLargeText, useTimeWidth } from '../hooks/useTimeWidth';
 import type { Result } from '../result';
 
 export function RouteView(result: Result) {
   const wording = useWording();
   const { itinerary, now } = result;
+  const isLarge = isLargeText(useTimeWidth());
   const byTrain = itinerary.rides.length > 0;
   // The screen opens on its summary, and draws the rest while it slides in.
   const opened = useDeferredValue(true, false);
 
   return (
-    <TimeWidthProvider>
+    <>
       <Page contentContainerStyle={styles.column}>
+        {isLarge && (
+          <Text type="value" role="heading">
+            {wording.ends(itinerary.journey)}
+          </Text>
+        )}
         {byTrain && hasLeft(itinerary.journey, now) && <NextStep itinerary={itinerary} now={now} />}
         <Warnings {...result} />
         <SummaryCard {...result} />
@@ -38,7 +44,7 @@ export function RouteView(result: Result) {
         )}
       </Page>
       {opened && byTrain && <Footer {...result} />}
-    </TimeWidthProvider>
+    </>
   );
 }
 
