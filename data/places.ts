@@ -63,7 +63,7 @@ const unserved: Place[] = [
     stationIds: ['krl-mri', 'krl-sudb', 'krl-du', 'krl-rw', 'krl-bpr'],
     note: {
       en: 'The train to Soekarno-Hatta has its own gates and fare, and its times are not in Sambung.',
-      id: 'KA Bandara Soekarno-Hatta punya gate dan tarif sendiri. Jadwalnya tidak ada di Sambung.',
+      id: 'Kereta ke Soekarno-Hatta punya gate dan tarif sendiri. Jadwalnya tidak ada di Sambung.',
     },
   },
   {

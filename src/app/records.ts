@@ -7,6 +7,7 @@ import '../features/kept/useKept';
 import '../features/map/cache';
 import '../features/saved/useBookmarks';
 import '../features/stations/useRecentStations';
+import '../features/timetable/useTimetableStation';
 import '../features/updates/meta';
 import '../store/usePlanForm';
 import '../store/useSettings';

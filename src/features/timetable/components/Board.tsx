@@ -1,87 +1,96 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { LineChip, LongList } from '../../../components/common';
-import { Choices, EmptyState, Notice, Stack, Text } from '../../../components/ui';
-import { dotted, type Wording } from '../../../i18n/wording';
+import { LongList, useWording } from '../../../components/common';
+import { EmptyState, Notice, Text } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
 import { space } from '../../../theme';
-import { boardFrom, type BoardRow } from '../../../transit/board';
-import { dayOf, type Minute, type When } from '../../../transit/clock';
-import type { Station } from '../../../transit/model';
+import { boardEnd, type BoardRow } from '../../../transit/board';
+import { clockText, dayOf, type Day, type Minute } from '../../../transit/clock';
+import { FreshnessNotice } from '../../updates';
+import { boardItems, type BoardItem } from '../boardItems';
+import { countdownText } from '../boardText';
+import { useCatchingUp } from '../hooks/useCatchingUp';
+import { DayHeading } from './DayHeading';
 import { DepartureRow } from './DepartureRow';
 
 interface Props {
-  /** Scrolls with the list, which large text would otherwise leave no room for. */
-  form: ReactNode;
-  wording: Wording;
-  station: Station;
-  when: When;
-  /** `when` as a minute, and in words. */
-  at: Minute;
-  time: string;
+  /** What is listed. A new one starts at the top. */
+  subject: string;
+  rows: BoardRow[];
+  from: Minute;
+  now: Minute;
+  /** Trains of a later date are marked "+1 day". */
+  askedDay: Day;
+  isDirectionChosen: boolean;
+  onCatchUp(): void;
 }
 
-export function Board({ form, wording, station, when, at, time }: Props) {
+const kindOf = (item: BoardItem) => item.kind;
+
+export function Board({ subject, rows, from, now, askedDay, isDirectionChosen, onCatchUp }: Props) {
+  const wording = useWording();
   const { t } = wording;
   const dataset = useDataset();
-  const [filter, setFilter] = useState<{ stationId: string; lineId?: string }>();
-  const lineId = filter?.stationId === station.id ? filter.lineId : undefined;
-  const board = useMemo(() => boardFrom(dataset, station.id, at), [dataset, station, at]);
-  const rows = useMemo(() => board.filter(row => !lineId || row.lineId === lineId), [board, lineId]);
+  const items = useMemo(() => boardItems(rows), [rows]);
+  const watching = useCatchingUp(items, now, onCatchUp);
+  const end = { time: clockText(boardEnd(from)), date: wording.date(dayOf(boardEnd(from))) };
 
-  const askedDay = dayOf(at);
-  const draw = useCallback<ListRenderItem<BoardRow>>(
-    ({ item, index }) => (
-      <DepartureRow
-        wording={wording}
-        row={item}
-        askedDay={askedDay}
-        first={index === 0}
-        last={index === rows.length - 1}
-      />
-    ),
-    [wording, askedDay, rows.length],
+  const draw = useCallback<ListRenderItem<BoardItem>>(
+    ({ item: { kind, row, first, last }, index }) =>
+      kind === 'day' ? (
+        <DayHeading row={row} today={dayOf(now)} opensBoard={index === 0} />
+      ) : (
+        <DepartureRow
+          row={row}
+          line={dataset.line(row.lineId)}
+          shift={wording.dayShift(row.at, askedDay)}
+          countdown={countdownText(wording, row.at, now)}
+          hasLeft={row.at < now}
+          isDirectionChosen={isDirectionChosen}
+          first={first}
+          last={last}
+        />
+      ),
+    [dataset, wording, now, askedDay, isDirectionChosen],
   );
 
-  const lines = station.lineIds.map(id => ({
-    value: id,
-    label: wording.shortLine(id),
-    leading: <LineChip line={dataset.line(id)} />,
-  }));
   return (
     <LongList
-      subject={`${station.id} ${when}`}
-      data={rows}
-      contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <Stack gap="s" style={styles.header}>
-          {form}
-          {lines.length > 1 && (
-            <Choices
-              scrolls
-              label={t('timetable.line')}
-              options={[{ value: undefined, label: t('timetable.all') }, ...lines]}
-              value={lineId}
-              onChange={id => setFilter({ stationId: station.id, lineId: id })}
-            />
-          )}
-          {dataset.estimated && <Notice text={t('common.estimated')} />}
-          <Text type="caption" ink="quiet">
-            {dotted(time, t('timetable.notLive'))}
-          </Text>
-        </Stack>
-      }
+      {...watching}
+      subject={`${subject} ${from}`}
+      data={items}
+      getItemType={kindOf}
       renderItem={draw}
+      contentContainerStyle={styles.list}
+      ListHeaderComponentStyle={styles.notices}
+      ListHeaderComponent={
+        <>
+          {dataset.estimated && <Notice text={t('common.estimated')} />}
+          <FreshnessNotice serviceDay={askedDay} />
+        </>
+      }
+      ListFooterComponent={
+        rows.length > 0 ? (
+          <Text type="caption" ink="quiet" centred style={styles.end}>
+            {t('timetable.ends', end)}
+          </Text>
+        ) : null
+      }
       ListEmptyComponent={
-        <EmptyState glyph={faClock} title={t('timetable.noTrainsTitle')} text={t('timetable.noTrainsText')} />
+        <EmptyState
+          glyph={faClock}
+          title={t('timetable.noTrainsTitle')}
+          text={t('timetable.noTrainsText', end)}
+        />
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.m },
-  header: { paddingBottom: space.s },
+  list: { paddingHorizontal: space.m },
+  notices: { gap: space.s },
+  end: { paddingVertical: space.m },
 });

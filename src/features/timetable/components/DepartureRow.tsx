@@ -1,59 +1,79 @@
 import { memo } from 'react';
-import { LineChip } from '../../../components/common';
-import { Row, Stack, Text } from '../../../components/ui';
-import { dotted, type Wording } from '../../../i18n/wording';
-import { useDataset } from '../../../store/useDataset';
-import { radius, space, themedStyles } from '../../../theme';
+import { PixelRatio, View } from 'react-native';
+import { LineChip, useWording } from '../../../components/common';
+import { Text } from '../../../components/ui';
+import { dotted } from '../../../i18n/wording';
+import { radius, space, themedStyles, typeScale } from '../../../theme';
 import type { BoardRow } from '../../../transit/board';
-import type { Day } from '../../../transit/clock';
+import type { Line } from '../../../transit/model';
+import { rowText } from '../boardText';
 
 interface Props {
-  wording: Wording;
   row: BoardRow;
-  askedDay: Day;
+  line: Line;
+  /** "+1 day". */
+  shift?: string;
+  countdown?: string;
+  hasLeft: boolean;
+  isDirectionChosen: boolean;
   first: boolean;
   last: boolean;
 }
 
-export const DepartureRow = memo(({ wording, row, askedDay, first, last }: Props) => {
+/** Every row has room for the longest countdown, so that nothing moves as one comes or goes. */
+function roomForMark() {
+  const scale = PixelRatio.getFontScale();
+  return { minWidth: 72 * scale, minHeight: (typeScale.value.lineHeight + typeScale.tag.lineHeight) * scale };
+}
+
+export const DepartureRow = memo((props: Props) => {
+  const { row, shift, countdown, hasLeft } = props;
   const styles = useStyles();
-  const { t } = wording;
-  const dataset = useDataset();
+  const wording = useWording();
   const time = wording.time(row.at);
-  const mark = wording.dayShift(row.at, askedDay);
-  const sign = wording.sign(row);
-  const direction = [
-    wording.towards(row.direction),
-    row.trainNo && t('common.trainNo', { number: row.trainNo }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const { title, detail, spoken } = rowText(wording, row, props.isDirectionChosen);
+  const ink = hasLeft ? 'quiet' : 'text';
+  const mark = countdown ?? shift;
+  const markInk = hasLeft ? 'quiet' : countdown ? 'accent' : 'caution';
   return (
-    <Row
-      wrap
+    <View
       accessible
       role="group"
-      aria-label={dotted(time, mark, wording.line(row.lineId), t('journey.trainTo', { sign }), direction)}
-      style={[styles.row, first && styles.first, last && styles.last]}
+      aria-label={dotted(time, shift, spoken, countdown)}
+      style={[styles.row, props.first && styles.first, props.last && styles.last]}
     >
-      <Text type="value" tabular>
-        {time}
-        {mark !== undefined && <Text type="tag" ink="caution">{`\n${mark}`}</Text>}
-      </Text>
-      <LineChip line={dataset.line(row.lineId)} />
-      <Stack style={styles.train}>
-        <Text type="value">{sign}</Text>
-        <Text type="caption" ink="quiet">
-          {direction}
+      <View style={[styles.time, roomForMark()]}>
+        <Text type="value" ink={ink} tabular>
+          {time}
         </Text>
-      </Stack>
-    </Row>
+        {mark !== undefined && (
+          <Text type="tag" ink={markInk}>
+            {mark}
+          </Text>
+        )}
+      </View>
+      <LineChip line={props.line} />
+      <View style={styles.train}>
+        <Text type="label" ink={ink}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text type="caption" ink="label">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </View>
   );
 });
 
 const useStyles = themedStyles(colours => ({
   row: {
-    paddingHorizontal: space.m,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingHorizontal: space.s + space.xs,
     paddingVertical: space.s,
     borderWidth: 1,
     borderTopWidth: 0,
@@ -62,6 +82,7 @@ const useStyles = themedStyles(colours => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  time: { justifyContent: 'center' },
   // Where large text leaves less than this, the train goes under its time.
   train: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 }));

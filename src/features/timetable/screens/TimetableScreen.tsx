@@ -1,47 +1,72 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
 import { StackScreen, TabScreen, useWording } from '../../../components/common';
 import type { ScreenProps } from '../../../navigation/types';
 import { useDataset } from '../../../store/useDataset';
 import { useNow } from '../../../store/useNow';
-import type { When } from '../../../transit/clock';
+import type { BoardFilter } from '../../../transit/board';
+import type { Minute, When } from '../../../transit/clock';
 import { StationPicker } from '../../stations';
 import { stillCurrent, TimeSheet } from '../../time';
+import type { Field } from '../components/StationCard';
+import { setTimetableStation, useTimetableStation } from '../useTimetableStation';
 import { TimetableView } from './TimetableScreen.view';
 
-function Timetable(opened: { stationId?: string; at?: When }) {
+/** The time and the filter are those that it opens with. */
+interface Props extends BoardFilter {
+  stationId?: string;
+  at?: Minute;
+  onStation(stationId: string): void;
+}
+
+function Timetable({ stationId, at, lineId, direction, onStation }: Props) {
   const { t } = useWording();
   const dataset = useDataset();
   const now = useNow();
-  const [stationId, setStationId] = useState(opened.stationId);
+  const [filter, setFilter] = useState<BoardFilter>({ lineId, direction });
   const [chosen, setChosen] = useState<When>();
-  const [editing, setEditing] = useState<'station' | 'when'>();
-  const close = () => setEditing(undefined);
-  const when = chosen === undefined ? (opened.at ?? 'now') : stillCurrent(chosen, now);
+  const [editing, setEditing] = useState<Field>();
+  const when = chosen === undefined ? (at ?? 'now') : stillCurrent(chosen, now);
+
+  const close = useCallback(() => setEditing(undefined), []);
+  const pick = useCallback(
+    (id: string) => {
+      setFilter({});
+      onStation(id);
+    },
+    [onStation],
+  );
 
   return (
     <>
-      <TimetableView station={dataset.findStation(stationId)} when={when} now={now} onEdit={setEditing} />
-      {editing === 'station' && (
-        <StationPicker title={t('stations.choose')} onPick={setStationId} onClose={close} />
-      )}
+      <TimetableView
+        station={dataset.findStation(stationId)}
+        when={when}
+        now={now}
+        filter={filter}
+        onFilter={setFilter}
+        onEdit={setEditing}
+      />
+      {editing === 'station' && <StationPicker title={t('stations.choose')} onPick={pick} onClose={close} />}
       {editing === 'when' && <TimeSheet when={when} onConfirm={setChosen} onClose={close} />}
     </>
   );
 }
 
 export function TimetableScreen() {
+  const { stationId } = useTimetableStation();
   return (
-    <TabScreen title={useTranslation().t('timetable.title')}>
-      <Timetable />
+    <TabScreen title={useWording().t('timetable.title')}>
+      <Timetable stationId={stationId} onStation={setTimetableStation} />
     </TabScreen>
   );
 }
 
-export function StationTimetableScreen({ route }: ScreenProps<'StationTimetable'>) {
+/** Opened from a result or from Nearest station. Its station is not stored, since it can tell where the rider is. */
+export function StationTimetableScreen({ route: { params } }: ScreenProps<'StationTimetable'>) {
+  const [stationId, setStationId] = useState(params.stationId);
   return (
-    <StackScreen title={useTranslation().t('timetable.title')}>
-      <Timetable {...route.params} />
+    <StackScreen title={useWording().t('timetable.title')}>
+      <Timetable {...params} stationId={stationId} onStation={setStationId} />
     </StackScreen>
   );
 }

@@ -1,73 +1,75 @@
-import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { StyleSheet } from 'react-native';
+import { memo, useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Page, useWording } from '../../../components/common';
-import { Card, Chip, EmptyState, Icon, Row, Text, Touch } from '../../../components/ui';
+import { EmptyState } from '../../../components/ui';
+import { useDataset } from '../../../store/useDataset';
 import { space } from '../../../theme';
-import { clockText, type Minute, type When } from '../../../transit/clock';
+import { boardFrom, filterBoard, type BoardFilter } from '../../../transit/board';
+import { dayOf, type Minute, type When } from '../../../transit/clock';
 import type { Station } from '../../../transit/model';
-import { whenText } from '../../time';
 import { Board } from '../components/Board';
+import { Filters } from '../components/Filters';
+import { StationCard, type Field } from '../components/StationCard';
+import { useBoardStart } from '../hooks/useBoardStart';
 
 interface Props {
   station?: Station;
   when: When;
   now: Minute;
-  onEdit(field: 'station' | 'when'): void;
+  filter: BoardFilter;
+  onFilter(filter: BoardFilter): void;
+  onEdit(field: Field): void;
 }
 
-export function TimetableView({ station, when, now, onEdit }: Props) {
-  const wording = useWording();
-  const { t } = wording;
-  const at = when === 'now' ? now : when;
-  const name = station ? wording.station(station.id) : t('stations.choose');
-  const time = whenText(wording, when, now);
-
-  const form = (
-    <Card style={styles.form}>
-      <Row spread wrap>
-        <Touch
-          aria-label={`${t('timetable.station')}: ${name}`}
-          style={styles.station}
-          onPress={() => onEdit('station')}
-        >
-          <Text type="caption" ink="label">
-            {t('timetable.station')}
-          </Text>
-          <Row>
-            <Text type="value" ink={station ? 'text' : 'quiet'}>
-              {name}
-            </Text>
-            <Icon glyph={faChevronDown} size={12} />
-          </Row>
-        </Touch>
-        <Chip
-          label={clockText(at)}
-          aria-label={t('timetable.from', { time })}
-          leading={<Icon glyph={faClock} size={14} />}
-          onPress={() => onEdit('when')}
-        />
-      </Row>
-    </Card>
+export const TimetableView = memo(({ station, when, now, filter: asked, onFilter, onEdit }: Props) => {
+  const { t } = useWording();
+  const dataset = useDataset();
+  const subject = [station?.id, when, asked.lineId, asked.direction].join();
+  const { from, catchUp } = useBoardStart(subject, when, now);
+  const board = useMemo(
+    () => (station ? boardFrom(dataset, station.id, from) : []),
+    [dataset, station, from],
   );
+  const { rows, ...offer } = useMemo(() => filterBoard(dataset, board, asked), [dataset, board, asked]);
 
-  if (station) {
-    return <Board form={form} wording={wording} station={station} when={when} at={at} time={time} />;
-  }
   return (
-    <Page>
-      {form}
-      <EmptyState
-        glyph={faClock}
-        title={t('timetable.emptyTitle')}
-        text={t('timetable.emptyText')}
-        action={{ label: t('stations.choose'), onPress: () => onEdit('station') }}
-      />
-    </Page>
+    <>
+      <ScrollView alwaysBounceVertical={false} style={styles.pinned} contentContainerStyle={styles.controls}>
+        <StationCard station={station} when={when} now={now} onEdit={onEdit} />
+        <Filters key={station?.id} {...offer} onChange={onFilter} />
+      </ScrollView>
+      {station ? (
+        <Board
+          subject={subject}
+          rows={rows}
+          from={from}
+          now={now}
+          askedDay={dayOf(when === 'now' ? now : when)}
+          isDirectionChosen={offer.filter.direction !== undefined}
+          onCatchUp={catchUp}
+        />
+      ) : (
+        <Page>
+          <EmptyState
+            glyph={faClock}
+            title={t('timetable.emptyTitle')}
+            text={t('timetable.emptyText')}
+            action={{ label: t('stations.choose'), onPress: () => onEdit('station') }}
+          />
+        </Page>
+      )}
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  form: { paddingVertical: space.s },
-  station: { flexGrow: 1, flexShrink: 1 },
+  // With the largest text the controls scroll among themselves, and leave the rows their room.
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '42%' },
+  controls: {
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingTop: space.s + space.xs,
+    paddingBottom: space.s,
+  },
 });
