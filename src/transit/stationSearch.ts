@@ -22,6 +22,8 @@ export const LONGEST_QUERY = 60;
 const GUESS_MIN_LETTERS = 4;
 /** With fewer, part of a name finds only stations. */
 const PLACE_MIN_LETTERS = 2;
+/** The most words that a guess is made from. */
+const LONGEST_RUN = 5;
 const FILLERS = ['st', 'stasiun', 'station', 'jabodebek'];
 const LINE_WORDS = ['line', 'lin', 'jalur'];
 
@@ -73,11 +75,13 @@ function asTyped(index: Index, typed: string): Match[] {
   return (placesLead ? places.concat(stations) : stations.concat(places)).concat(linesFor(index, typed));
 }
 
-/** A whole name with a slip is always likely. Part of one is a last resort. */
+/** A whole name with a slip is always likely. Part of one is a last resort, and a later word only a station's. */
 function withSlips(index: Index, typed: string, sure: Match[]): Match[] {
   if (typed.length < GUESS_MIN_LETTERS || sure.some(match => match.isWhole)) return sure;
   const tests = sure.length > 0 ? [slipInWhole] : [slipInWhole, slipInBeginning, slipInLaterWord];
-  const slips = fitting(index.stations.concat(index.places, index.lines), tests, typed);
+  const slips = fitting(index.stations, tests, typed)
+    .concat(fitting(index.places.concat(index.lines), tests.slice(0, 2), typed))
+    .sort((a, b) => a.score - b.score);
   return distinct(sure.concat(guessed('slip', slips)));
 }
 
@@ -90,7 +94,7 @@ function distinct(matches: Match[]): Match[] {
 
 /** For the longest runs of the words that fit anything. */
 function withFewerWords(index: Index, words: string[]): Match[] {
-  for (let length = words.length; length > 0; length--) {
+  for (let length = Math.min(words.length, LONGEST_RUN); length > 0; length--) {
     const found = words
       .slice(length - 1)
       .map((_, from) => words.slice(from, from + length).join(''))
@@ -124,7 +128,8 @@ export const createStationSearch = oncePer((dataset: Dataset) => {
 
   return function search(query: string): Match[] {
     if (query.trim().length > LONGEST_QUERY) return [];
-    const all = wordsOf(query);
+    // "MRT Jakarta" is the system's name.
+    const all = wordsOf(query).filter((word, i, each) => word !== 'jakarta' || each[i - 1] !== 'mrt');
     const mode = MODES.find(name => all.includes(name.toLowerCase()));
     const words = all
       .filter(word => word !== mode?.toLowerCase() && !FILLERS.includes(word) && !LINE_WORDS.includes(word))

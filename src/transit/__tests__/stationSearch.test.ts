@@ -74,6 +74,10 @@ it('takes every station’s name and aliases as no guess', () => {
   }
 });
 
+it('reads "MRT Jakarta" as the mode', () => {
+  expect(search('MRT Jakarta Setiabudi')).toEqual(search('mrt setiabudi'));
+});
+
 describe('a KRL code', () => {
   it('finds Tanah Abang alone for THB', () => {
     expect(search('THB')).toMatchObject([{ stations: [{ id: 'krl-thb' }], alias: 'THB' }]);
@@ -158,6 +162,7 @@ describe('a guess', () => {
 describe('a wrong or spare word', () => {
   it.each([
     ['mrt sudirman', ['mrt-dka', 'krl-sud', 'krl-sudb']],
+    ['mrt sudriman', ['mrt-dka', 'krl-sud']],
     ['krl dukuh atas', ['krl-sud', 'krl-sudb', 'mrt-dka', 'lrt-dka']],
     ['istora senayan', ['mrt-ist', 'mrt-sny']],
     ['halte lrt cawang', ['lrt-cwg', 'lrt-ckk', 'krl-cw']],
