@@ -7,6 +7,7 @@ import type { SectionText } from '../../../i18n/journey';
 import { dotted } from '../../../i18n/wording';
 import { radius, space, themedStyles } from '../../../theme';
 import type { Line } from '../../../transit/model';
+import { isLargeText, useTimeWidth } from '../hooks/useTimeWidth';
 
 interface Props {
   line: Line;
@@ -21,13 +22,14 @@ const withUnitsAttached = (text: string) => text.replace(/(\d) /g, '$1\u00a0');
 
 export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
   const styles = useStyles();
+  const isLarge = isLargeText(useTimeWidth());
   const folds = unfolded !== undefined;
   const Box = folds ? Touch : View;
   return (
     <>
       <Box accessible aria-expanded={unfolded} style={styles.row} onPress={folds ? onToggle : undefined}>
         <LineChip line={line} />
-        <View style={styles.words}>
+        <View style={isLarge ? styles.below : styles.beside}>
           <Text type="label">{text.direction}</Text>
           <Text type="caption" ink="quiet">
             {dotted(text.line, text.train, withUnitsAttached(text.length))}
@@ -45,8 +47,16 @@ export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
 }
 
 const useStyles = themedStyles(colours => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingBottom: 2 },
-  words: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingBottom: 2,
+  },
+  beside: { flex: 1 },
+  below: { width: '100%' },
   warning: {
     marginVertical: 2,
     paddingHorizontal: space.s,

@@ -1,7 +1,7 @@
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { Page, StackScreen, useWording } from '../../../components/common';
 import { Card, Choices, LinkCard } from '../../../components/ui';
-import { LANGUAGES } from '../../../i18n';
+import { i18n, LANGUAGES } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { THEME_CHOICES, useSettings } from '../../../store/useSettings';
 import { FeedbackLink } from '../../feedback';
@@ -26,7 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <Card title={t('settings.language')}>
           <Choices
             label={t('settings.language')}
-            options={LANGUAGES.map(lng => ({ value: lng, label: t('settings.languageName', { lng }) }))}
+            options={LANGUAGES.map(lng => ({ value: lng, label: i18n.t('settings.languageName', { lng }) }))}
             value={language}
             onChange={value => useSettings.update(() => ({ language: value }))}
           />
