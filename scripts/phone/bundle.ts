@@ -2,7 +2,8 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative, sep } from 'node:path';
 import { execute, OUTPUT, reactNative, type Platform } from './tools';
 
-const BYTECODE_LIMIT = 5_000_000;
+const BYTECODE_LIMIT = 3_700_000;
+export const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
 /** All that a bundle may be made of. Anything else, such as dev/, pipeline/ or bench/, is tooling. */
 const APP_FILES = /^(src\/|node_modules\/|(index\.js|app\.json|generated\/dataset\.json|__prelude__)$)/;
 const BROWSER_LIBRARIES = /^node_modules\/(react-dom|react-native-web)\//;
@@ -29,7 +30,7 @@ export interface Bundle {
   bytecodeBytes: number;
 }
 
-/** Runs Metro and Hermes with the flags of Gradle's release build. */
+/** Runs Metro and Hermes with the flags of a release build. */
 export function buildBundle(platform: Platform): Bundle {
   const [script, sourceMap, bytecode] = ['bundle', 'map', 'hbc'].map(kind => bundlePath(platform, kind));
   mkdirSync(OUTPUT, { recursive: true });
@@ -40,7 +41,7 @@ export function buildBundle(platform: Platform): Bundle {
     ...['--bundle-output', script, '--sourcemap-output', sourceMap],
   );
   const compiler = require.resolve(`hermes-compiler/hermesc/${COMPILERS[process.platform]}`);
-  execute(compiler, '-w', '-O', '-emit-binary', '-output-source-map', '-out', bytecode, script);
+  execute(compiler, '-w', '-emit-binary', ...HERMES_FLAGS, '-out', bytecode, script);
 
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMap, 'utf8'));
   return {

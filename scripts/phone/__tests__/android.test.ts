@@ -6,6 +6,7 @@ import app from '../../../app.json';
 import { dependencies, version } from '../../../package.json';
 import { LANGUAGES } from '../../../src/i18n';
 import { darkColours, fonts, lightColours } from '../../../src/theme';
+import { HERMES_FLAGS } from '../bundle';
 import { readText, readXml } from './projectFiles';
 
 const MAIN = 'android/app/src/main';
@@ -111,6 +112,10 @@ test('a release bundles afresh, and only after the guard', () => {
   expect(buildScript).toMatch(
     /BundleHermesCTask\)[^}]+dependsOn\(guardRelease\)[^}]+upToDateWhen \{ false \}/,
   );
+});
+
+test('Hermes is given the flags that the bytecode is measured with', () => {
+  expect(JSON.parse(buildScript.match(/hermesFlags = (.+)/)[1])).toEqual(HERMES_FLAGS);
 });
 
 test('it runs on Hermes, from edge to edge', () => {

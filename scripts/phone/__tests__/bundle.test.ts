@@ -3,8 +3,8 @@ import { checkBundle } from '../bundle';
 const sources = ['index.js', 'src/app/App.tsx', 'generated/dataset.json', 'node_modules/react/index.js'];
 
 test("a bundle of the app's own files passes at the limit, and fails over it", () => {
-  expect(() => checkBundle({ sources, bytecodeBytes: 5_000_000 })).not.toThrow();
-  expect(() => checkBundle({ sources, bytecodeBytes: 5_010_000 })).toThrow('5.01 MB, over 5.00 MB');
+  expect(() => checkBundle({ sources, bytecodeBytes: 3_700_000 })).not.toThrow();
+  expect(() => checkBundle({ sources, bytecodeBytes: 3_710_000 })).toThrow('3.71 MB, over 3.70 MB');
 });
 
 test.each([

@@ -1,9 +1,10 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { accessSync, constants, existsSync, readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import app from '../../../app.json';
 import { dependencies } from '../../../package.json';
 import { LANGUAGES } from '../../../src/i18n';
 import { darkColours, fonts, lightColours } from '../../../src/theme';
+import { HERMES_FLAGS } from '../bundle';
 import { readJson, readPlist, readStrings, readText, readXcodeProject } from './projectFiles';
 
 const APP = 'ios/Sambung';
@@ -155,4 +156,13 @@ test('the dataset is built before the bundle, and the version is written last', 
   expect(scripts).toMatch(/build-dataset\.sh.+react-native-xcode\.sh.+finish-info-plist\.sh/s);
   expect(phases.at(-1).inputPaths).toEqual(['$(TARGET_BUILD_DIR)/$(INFOPLIST_PATH)']);
   expect(info.CFBundleShortVersionString).toBeUndefined();
+});
+
+test('Hermes is given the flags that the bytecode is measured with', () => {
+  const settings = readText('ios/.xcode.env');
+  expect(settings).toContain('export SOURCEMAP_FILE=');
+  const [, wrapper] = settings.match(/export HERMES_CLI_PATH="\$SRCROOT(.+)"/);
+  const [, compiler, flags] = readText(`ios${wrapper}`).match(/exec "\$SRCROOT(.+)" (.+) "\$@"/);
+  for (const program of [wrapper, compiler]) accessSync(`ios${program}`, constants.X_OK);
+  expect(['-O', '-output-source-map', ...flags.split(' ')]).toEqual(HERMES_FLAGS);
 });
