@@ -65,7 +65,7 @@ function timeSteps(phone: Phone): Record<string, Figures> {
   steps.key = time(rider, 'Tebet', () => rider.type('t'));
   rider.tap(t('common.close'));
   rider.chooseEnds('Bogor', 'Blok M');
-  steps.result = timeTap(t('plan.find'), 'Manggarai');
+  steps.result = timeTap(t('plan.find'), 'Blok M');
   const [departure] = rider.nextChoice.match(/\d\d:\d\d/)!;
   steps['another departure'] = timeTap(rider.nextChoice, departure);
   steps.list = timeTap(t('route.all'), t('route.first'));

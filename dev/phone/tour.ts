@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/services/waits';
+import { EXTRAS } from '../../src/transit/model';
 import type { Surface } from './native/surface';
 import { allOf } from './native/views';
 import type { Rider } from './rider';
@@ -9,6 +10,7 @@ export type Look = (screen: string, words: string) => void;
 type Chapter = (rider: Rider, look: Look) => void;
 
 const ROUTE_NAME = 'Kantor';
+const EXTRA = { minutes: EXTRAS[1] };
 
 /** A line's chip is the only rectangle that the Plan tab draws. */
 const chipSizes = (surface: Surface) =>
@@ -29,6 +31,8 @@ const planOffline: Chapter = (rider, look) => {
   look('the picker, with no match', t('stations.noneTitle'));
   rider.type('dukuh');
   look('the picker, with matches', 'Dukuh Atas');
+  rider.type('Monas');
+  look('the picker, with a place', t('stations.near', { place: '' }));
   rider.tap(t('common.close'));
   rider.chooseEnds('Bogor', 'Blok M');
   rider.tap(`${t('plan.depart')}:`);
@@ -48,6 +52,8 @@ const planOffline: Chapter = (rider, look) => {
 const readTheResult: Chapter = (rider, look) => {
   const { t, phone } = rider;
   look('the result', 'Manggarai');
+  rider.tap(t('common.towards', { station: '' }));
+  look('a ride with its stops', 'Depok');
   rider.tap(t('route.all'));
   look('all departures', t('route.first'));
   rider.tap(rider.nextChoice);
@@ -99,12 +105,16 @@ const writeFeedbackAndGoOnline: Chapter = (rider, look) => {
   const { t, phone } = rider;
   rider.tap(t('settings.title'));
   look('Settings', t('settings.theme'));
+  rider.tap(t('settings.extraMinutes', EXTRA));
   rider.tap(t('settings.about'));
   look('About', t('settings.tagline'));
   rider.tap(t('common.back'));
   rider.tap(t('feedback.title'));
   rider.type('The sign at Duri has changed.');
   look('Feedback', t('feedback.attached'));
+  rider.tap(t('common.close'));
+  look('a question', t('feedback.discardTitle'));
+  rider.tap(t('feedback.keepWriting'));
   rider.tap(t('feedback.send'));
   rider.expect(t('feedback.queued'));
   rider.tap(t('common.back'));
@@ -171,6 +181,8 @@ const missTheLastTrain: Chapter = (rider, look) => {
   phone.openApp();
   rider.tap(ROUTE_NAME);
   look('a result after the last train', t('time.tomorrow'));
+  rider.tap(t('route.extraInUse', EXTRA));
+  look('Time at changes', t('settings.extraTimeText'));
 };
 
 /** A rider's first days with the app. Each chapter starts where the last one ended. */

@@ -5,6 +5,7 @@ import { diskModules } from './disk';
 import { libraryModules } from './libraries';
 import { networkModules } from './network';
 import { Runtime } from './runtime';
+import { schedulerFor } from './scheduler';
 import { ROOT_TAG, Surface } from './surface';
 import { workletModules } from './worklets';
 
@@ -21,6 +22,7 @@ export class App {
       RN$Bridgeless: true,
       RN$registerCallableModule: this.callable.set.bind(this.callable),
       __nativeComponentRegistry__hasComponent: () => true,
+      nativeRuntimeScheduler: schedulerFor(this.js),
       nativeModuleProxy: {
         ...coreModules(this),
         ...diskModules(this),

@@ -15,8 +15,7 @@ export class Surface {
   onDraw?: () => void;
   private drawn = this.root;
   private frames?: Map<number, Frame>;
-  /** The last event of its own that each view was sent, by tag. */
-  private told = new Map<number, string>();
+  private lastEvents = new Map<string, string>();
   private priority = PRIORITIES.Default;
   private handleEvent?: (handle: object | undefined, type: string, event: object) => void;
 
@@ -82,32 +81,37 @@ export class Surface {
     this.priority = PRIORITIES.Default;
   }
 
+  private sendIfNews(view: View, type: string, event: object = {}) {
+    const [key, text] = [`${view.tag} ${type}`, JSON.stringify(event)];
+    if (this.lastEvents.get(key) !== text) this.send(view, type, event);
+    this.lastEvents.set(key, text);
+  }
+
   private scroll(tag: number, x: number, y: number) {
-    const view = allOf(this.root).find(other => other.tag === tag);
+    const view = this.js.untimed(() => allOf(this.root).find(other => other.tag === tag));
     if (!view) return;
     const [layoutMeasurement, contentSize] = [this.frameOf(view)!, this.frameOf(view.children[0])!];
     const within = (offset: number, side: 'width' | 'height') =>
       Math.max(0, Math.min(offset, contentSize[side] - layoutMeasurement[side]));
     const contentOffset = { x: within(x, 'width'), y: within(y, 'height') };
-    this.send(view, 'topScroll', { contentOffset, contentSize, layoutMeasurement });
+    this.sendIfNews(view, 'topScroll', { contentOffset, contentSize, layoutMeasurement });
   }
 
   private draw() {
     if (this.drawn === this.root) return;
     this.drawn = this.root;
     this.onDraw?.();
-    const events: Parameters<Surface['send']>[] = [];
-    for (const view of allOf(this.root)) {
+    this.js.later(() => this.tellViews());
+  }
+
+  private tellViews() {
+    for (const view of this.js.untimed(() => allOf(this.root))) {
+      if (isModal(view)) this.sendIfNews(view, 'topShow');
       const frame = view.props.onLayout && this.frameOf(view);
-      if (!frame && !isModal(view)) continue;
-      const event = frame
-        ? { layout: { x: frame.x, y: frame.y, width: frame.width, height: frame.height } }
-        : {};
-      if (this.told.get(view.tag) === JSON.stringify(event)) continue;
-      this.told.set(view.tag, JSON.stringify(event));
-      events.push([view, frame ? 'topLayout' : 'topShow', event]);
+      if (!frame) continue;
+      const { x, y, width, height } = frame;
+      this.sendIfNews(view, 'topLayout', { layout: { x, y, width, height } });
     }
-    this.js.later(() => events.forEach(event => this.send(...event)));
   }
 }
 
