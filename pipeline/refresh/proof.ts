@@ -1,12 +1,14 @@
 import { describeLosses, notAccepted } from '../checks/acceptance';
 import type { Loss } from '../checks/losses';
-import { timingOf } from '../feed';
+import { timingOf, type FeedTrip } from '../feed';
 import { KRL_BOARDS } from '../sources';
 import type { HeldPart, Part } from './parts';
 
 const DAYS_FOR_NEW_BOARDS = 2;
 /** More than a week of weekdays, or two weekends: longer than a holiday or engineering works last. */
 const DAYS_FOR_A_LOSS = 6;
+/** On each KRL line, more than this share of the trains run on both day types. */
+const LEAST_SHARE_DAILY = 0.9;
 
 /** Trains that would replace those in force. */
 export interface Change {
@@ -15,15 +17,20 @@ export interface Change {
   losses: Loss[];
 }
 
-function newTimingsOf({ from, to }: Change): string[] {
+function newTripsOf({ from, to }: Change): FeedTrip[] {
   const known = new Set(from.trips.map(timingOf));
-  return to.trips.map(timingOf).filter(timing => !known.has(timing));
+  return to.trips.filter(trip => !known.has(timingOf(trip)));
 }
 
-/** Most KRL trains run every day, so Saturday's boards can second the new times on Friday's. */
+/** Whether the other day type's boards have the same new times. Each line counts alone, as works touch only one. */
 function isSeconded(change: Change, others: Change[]): boolean {
-  const [ours, theirs] = [newTimingsOf(change), new Set(others.flatMap(newTimingsOf))];
-  return ours.filter(timing => theirs.has(timing)).length > ours.length / 2;
+  const [ours, theirs] = [newTripsOf(change), new Set(others.flatMap(newTripsOf).map(timingOf))];
+  const byLine = [...new Set(ours.map(trip => trip.lineId))].map(id =>
+    ours.filter(trip => trip.lineId === id),
+  );
+  const agrees = (trips: FeedTrip[]) =>
+    trips.filter(trip => theirs.has(timingOf(trip))).length >= LEAST_SHARE_DAILY * trips.length;
+  return byLine.length > 0 && byLine.every(agrees);
 }
 
 /** Why a change must wait, if it must. */

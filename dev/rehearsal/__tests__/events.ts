@@ -8,10 +8,13 @@ export const SEED = Number(process.env.SEED ?? 1);
 const dice = fc.sample(fc.noBias(fc.nat(9999)), { seed: SEED, numRuns: 20_000 });
 export const roll = sides => dice.pop() % sides;
 const pick = items => items[roll(items.length)];
-/** Goes round the kinds from a random one, so that a year meets them all. */
+/** Goes round the kinds from a random one, so that in a year each operator meets them all. */
 function inTurn(kinds) {
-  let turn = roll(kinds.length);
-  return (...values) => kinds[turn++ % kinds.length](...values);
+  const turns = {};
+  return mode => {
+    turns[mode] ??= roll(kinds.length);
+    return kinds[turns[mode]++ % kinds.length](mode);
+  };
 }
 const aLine = mode => ({ lineId: pick(linesOf(mode)).id });
 const aStation = mode => ({ stationId: pick(stationsOf(mode).ids) });

@@ -116,10 +116,18 @@ describe('a real change', () => {
     expectRun(await world.run(TUESDAY));
   });
 
-  test('that starts on a Sunday goes in on Monday, for both day types', async () => {
+  test('that starts on a Sunday is in by Tuesday, for both day types', async () => {
     world.change(delayed({ mode: 'KRL' }, 4));
     await world.run(SUNDAY);
-    expectRun(await world.run(SUNDAY + MONDAY));
+    await world.run(SUNDAY + MONDAY);
+    expectRun(await world.run(SUNDAY + TUESDAY));
+  });
+
+  test('that starts on a Friday does not carry in one line’s works on Saturday', async () => {
+    world.change(delayed({ mode: 'KRL' }, 4));
+    await world.run(FRIDAY);
+    const { riders } = await world.run(SATURDAY, { boards: delayed({ lineId: 'krl-tangerang' }, 5) });
+    expect(riders).toEqual(usual.riders);
   });
 
   test('that loses a train goes in on the sixth day that the operator shows it', async () => {
