@@ -20,21 +20,26 @@ interface Props {
   last: boolean;
 }
 
-/** Every row has room for the longest countdown, so that nothing moves as one comes or goes. */
-function roomForMark() {
-  const scale = PixelRatio.getFontScale();
-  return { minWidth: 72 * scale, minHeight: (typeScale.value.lineHeight + typeScale.tag.lineHeight) * scale };
-}
+const columnsAt = (fontScale: number) => ({
+  // Room for the longest countdown, so that nothing moves as one comes or goes.
+  time: {
+    minWidth: 72 * fontScale,
+    minHeight: (typeScale.value.lineHeight + typeScale.tag.lineHeight) * fontScale,
+  },
+  // Where large text leaves less than this, which holds "Rangkasbitung", the train goes under its time.
+  train: { flexBasis: Math.max(140, 105 * fontScale) },
+});
 
 export const DepartureRow = memo((props: Props) => {
   const { row, shift, countdown, hasLeft } = props;
   const styles = useStyles();
+  const columns = columnsAt(PixelRatio.getFontScale());
   const wording = useWording();
   const time = wording.time(row.at);
   const { title, detail, spoken } = rowText(wording, row, props.isDirectionChosen);
   const ink = hasLeft ? 'quiet' : 'text';
   const mark = countdown ?? shift;
-  const markInk = hasLeft ? 'quiet' : countdown ? 'accent' : 'caution';
+  const markInk = countdown ? 'accent' : 'caution';
   return (
     <View
       accessible
@@ -42,18 +47,18 @@ export const DepartureRow = memo((props: Props) => {
       aria-label={dotted(time, shift, spoken, countdown)}
       style={[styles.row, props.first && styles.first, props.last && styles.last]}
     >
-      <View style={[styles.time, roomForMark()]}>
+      <View style={[styles.time, columns.time]}>
         <Text type="value" ink={ink} tabular>
           {time}
         </Text>
         {mark !== undefined && (
-          <Text type="tag" ink={markInk}>
+          <Text type="tag" ink={hasLeft ? ink : markInk}>
             {mark}
           </Text>
         )}
       </View>
       <LineChip line={props.line} />
-      <View style={styles.train}>
+      <View style={[styles.train, columns.train]}>
         <Text type="label" ink={ink}>
           {title}
         </Text>
@@ -83,6 +88,5 @@ const useStyles = themedStyles(colours => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   time: { justifyContent: 'center' },
-  // Where large text leaves less than this, the train goes under its time.
-  train: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  train: { flexGrow: 1, flexShrink: 1 },
 }));
