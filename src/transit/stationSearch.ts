@@ -75,15 +75,18 @@ function asTyped(index: Index, typed: string): Match[] {
   return (placesLead ? places.concat(stations) : stations.concat(places)).concat(linesFor(index, typed));
 }
 
-/** A whole name with a slip is always likely. Part of one is a last resort, and a later word only a station's. */
+/** A whole name with a slip is always likely. Part of one is a last resort. */
 function withSlips(index: Index, typed: string, sure: Match[]): Match[] {
   if (typed.length < GUESS_MIN_LETTERS || sure.some(match => match.isWhole)) return sure;
-  const tests = sure.length > 0 ? [slipInWhole] : [slipInWhole, slipInBeginning, slipInLaterWord];
-  const slips = fitting(index.stations, tests, typed)
-    .concat(fitting(index.places.concat(index.lines), tests.slice(0, 2), typed))
-    .sort((a, b) => a.score - b.score);
-  return distinct(sure.concat(guessed('slip', slips)));
+  const isLastResort = sure.length === 0;
+  const tests = isLastResort ? [slipInWhole, slipInBeginning] : [slipInWhole];
+  const stations = fitting(index.stations, isLastResort ? [...tests, slipInLaterWord] : tests, typed);
+  const others = fitting(index.places.concat(index.lines), tests, typed);
+  return distinct(sure.concat(guessed('slip', stations.concat(others).sort(bestWithLinesLast))));
 }
+
+/** A line's many stations would push any other guess out of sight. */
+const bestWithLinesLast = (a: Match, b: Match) => Number(!b.line) - Number(!a.line) || a.score - b.score;
 
 const guessed = (guess: Match['guess'], matches: Match[]) => matches.map(match => ({ ...match, guess }));
 
@@ -103,28 +106,25 @@ function withFewerWords(index: Index, words: string[]): Match[] {
           ? asTyped(index, typed).filter(match => match.isWhole)
           : asTyped(index, typed).concat(fitting(index.stations, [whole, slipInWhole], typed)),
       );
-    if (found.length > 0) return found.sort((a, b) => Number(!b.line) - Number(!a.line) || a.score - b.score);
+    if (found.length > 0) return found.sort(bestWithLinesLast);
   }
   return [];
+}
+
+/** Puts a mode's stations first, even those a walk from what was found: MRT Dukuh Atas for "MRT Sudirman". */
+function favouring(mode: Mode, dataset: Dataset, found: Match[]): Match[] {
+  const isInMode = ({ line, stations }: Match) => !line && stations[0].modes.includes(mode);
+  const aWalkAway = found
+    .filter(({ place, line }) => !place && !line)
+    .flatMap(({ stations, score }) =>
+      stations[0].linkedIds.map(id => ({ stations: [dataset.station(id)], score, isWhole: false })),
+    );
+  return found.concat(aWalkAway).filter(isInMode).concat(found);
 }
 
 /** Makes the search of a dataset's stations, places and lines. It answers best first, with guesses last. */
 export const createStationSearch = oncePer((dataset: Dataset) => {
   const everything = indexOf(dataset);
-
-  /** "MRT Sudirman" is no station, but the MRT has one a walk from Sudirman. */
-  const aWalkFrom = ({ stations, place, line, score, isWhole }: Match, mode: Mode): Match[] =>
-    (place || line ? [] : stations[0].linkedIds)
-      .map(dataset.station)
-      .filter(station => station.modes.includes(mode) && !stations[0].modes.includes(mode))
-      .map(station => ({ stations: [station], score, isWhole }));
-
-  function wordGuesses(words: string[], mode?: Mode): Match[] {
-    const found = withFewerWords(everything, words);
-    const inMode = found.filter(match => mode && !match.line && match.stations[0].modes.includes(mode));
-    const nearby = mode ? found.flatMap(match => aWalkFrom(match, mode)) : [];
-    return guessed('word', distinct([...inMode, ...nearby, ...found]));
-  }
 
   return function search(query: string): Match[] {
     if (query.trim().length > LONGEST_QUERY) return [];
@@ -142,6 +142,8 @@ export const createStationSearch = oncePer((dataset: Dataset) => {
     const sure = asTyped(index, typed);
     const isInOtherMode = mode && sure.length === 0 && asTyped(everything, typed).length > 0;
     const found = isInOtherMode ? [] : withSlips(index, typed, sure);
-    return found.length > 0 ? found : wordGuesses(words, mode);
+    if (found.length > 0) return found;
+    const partly = withFewerWords(everything, words);
+    return guessed('word', distinct(mode ? favouring(mode, dataset, partly) : partly));
   };
 });
