@@ -18,7 +18,7 @@ const areAsLikely = (a: Match, b: Match) =>
 const either = (choices: string[]) =>
   choices.slice(0, CHOICES_LISTED).join(' or ') + (choices.length > CHOICES_LISTED ? ' or others' : '');
 
-/** The one station that an id, a name or a place means. What it took for a slip or a place goes to stderr. */
+/** The one station that an id, a name or a place means. For any but a whole name, stderr says which. */
 export function readEnd(dataset: Dataset, wording: Wording, text: string): End {
   const byId = dataset.findStation(text.trim().toLowerCase());
   if (byId) return { stationId: byId.id };
@@ -30,11 +30,13 @@ export function readEnd(dataset: Dataset, wording: Wording, text: string): End {
 
   const matches = createStationSearch(dataset)(text);
   if (matches.length === 0) throw new Error(`Unknown station ${quoted}.`);
-  const [{ stations, place, line, guess }] = matches;
+  const [{ stations, place, line, guess, isWhole }] = matches;
   if (guess === 'word') {
     throw new Error(`Unknown station ${quoted}. Did you mean ${either(matches.map(describe))}?`);
   }
-  const best = matches.filter(match => areAsLikely(match, matches[0]));
+  // "Ancor" is part of Pancoran, but as likely a slip for Ancol.
+  const isRivalSlip = (match: Match) => !guess && match.guess === 'slip' && kindOf(match) === 'station';
+  const best = matches.filter(match => areAsLikely(match, matches[0]) || isRivalSlip(match));
   if (best.length > 1) throw new Error(`${quoted} could be ${either(best.map(describe))}.`);
 
   const labels = stations.map(label);
@@ -43,7 +45,7 @@ export function readEnd(dataset: Dataset, wording: Wording, text: string): End {
   if (place) {
     const others = labels.length > 1 ? ` You could also use ${either(labels.slice(1))}.` : '';
     console.error(`Took ${quoted} for ${place.name}, near ${labels[0]}.${others}`);
-  } else if (guess) {
+  } else if (!isWhole) {
     console.error(`Took ${quoted} for ${labels[0]}.`);
   }
   return { stationId: stations[0].id, placeName: place?.name };

@@ -34,6 +34,7 @@ it('takes every station by the name that it prints', () => {
 it.each([
   ['mangarai', 'krl-mri', 'Took "mangarai" for KRL Manggarai (krl-mri).'],
   ['Bogr', 'krl-boo', 'Took "Bogr" for KRL Bogor (krl-boo).'],
+  ['senen', 'krl-pse', 'Took "senen" for KRL Pasar Senen (krl-pse).'],
   ['Monas', 'krl-jua', 'Took "Monas" for Monas, near KRL Juanda (krl-jua).'],
   [
     'GBK',
@@ -55,6 +56,7 @@ it.each([
   ['Surabaya', 'Unknown station "Surabaya".'],
   ['Cawang', '"Cawang" could be KRL Cawang (krl-cw) or LRT Cawang (lrt-cwg).'],
   ['dukuh atas bri', 'could be MRT Dukuh Atas (mrt-dka) or LRT Dukuh Atas (lrt-dka).'],
+  ['Ancor', '"Ancor" could be LRT Pancoran (lrt-pan) or KRL Ancol (krl-ac).'],
   ['museum', '"museum" could be Museum Bank Indonesia or Museum Nasional.'],
   ['mrt sudirman', 'Did you mean MRT Dukuh Atas (mrt-dka) or KRL Sudirman (krl-sud) or'],
   ['Bogor Timur', 'Unknown station "Bogor Timur". Did you mean KRL Bogor (krl-boo) or'],
