@@ -44,7 +44,7 @@ export function readEnd(dataset: Dataset, wording: Wording, text: string): End {
   if (place?.note) throw new Error(`${place.note.en} Use ${either(labels)}.`);
   if (place) {
     const others = labels.length > 1 ? ` You could also use ${either(labels.slice(1))}.` : '';
-    console.error(`Took ${quoted} for ${place.name}, near ${labels[0]}.${others}`);
+    console.error(`Took ${quoted} for ${labels[0]}, near ${place.name}.${others}`);
   } else if (!isWhole) {
     console.error(`Took ${quoted} for ${labels[0]}.`);
   }

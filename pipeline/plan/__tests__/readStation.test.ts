@@ -35,11 +35,11 @@ it.each([
   ['mangarai', 'krl-mri', 'Took "mangarai" for KRL Manggarai (krl-mri).'],
   ['Bogr', 'krl-boo', 'Took "Bogr" for KRL Bogor (krl-boo).'],
   ['senen', 'krl-pse', 'Took "senen" for KRL Pasar Senen (krl-pse).'],
-  ['Monas', 'krl-jua', 'Took "Monas" for Monas, near KRL Juanda (krl-jua).'],
+  ['Monas', 'krl-jua', 'Took "Monas" for KRL Juanda (krl-jua), near Monas.'],
   [
     'GBK',
     'mrt-ist',
-    'Took "GBK" for Gelora Bung Karno, near MRT Istora (mrt-ist). You could also use MRT Senayan (mrt-sny) or KRL Palmerah (krl-plm).',
+    'Took "GBK" for MRT Istora (mrt-ist), near Gelora Bung Karno. You could also use MRT Senayan (mrt-sny) or KRL Palmerah (krl-plm).',
   ],
 ])('says what it took "%s" for', (text, id, line) => {
   expect([read(text), told]).toEqual([id, [line]]);
