@@ -5,7 +5,7 @@ import { doubleTap } from './support/touch';
 
 const stored = {
   plan: { originId: 'krl-bjd', destinationId: 'mrt-blm' },
-  timetable: { stationId: 'krl-du' },
+  timetableStation: { stationId: 'krl-du' },
   feedbackDraft: { type: 'bug', message: 'The lift at Duri is out.', contact: '' },
   bookmarks: {
     bookmarks: [bookmark('To work', { originId: 'krl-bjd', destinationId: 'mrt-blm' }), bookmark('Home')],

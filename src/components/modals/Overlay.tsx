@@ -21,12 +21,14 @@ interface Props {
   onClose(): void;
   /** From 0 to 1, for content that makes its own entrance and exit. The scrim then follows it. */
   presence?: SharedValue<number>;
+  /** Appears without a fade, for what the rider is about to type in. */
+  instant?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A layer over the whole app, shown for as long as it is mounted, and kept above the keyboard. */
-export function Overlay({ title, onClose, presence, style, children }: Props) {
+export function Overlay({ title, onClose, presence, instant, style, children }: Props) {
   const styles = useStyles();
   const { focused, onShow } = useWindowFocus();
   // A tap outside a field is how a rider puts the keyboard away, and must not cost them what they typed.
@@ -38,7 +40,7 @@ export function Overlay({ title, onClose, presence, style, children }: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={useReducedMotion() || presence ? 'none' : 'fade'}
+      animationType={useReducedMotion() || presence || instant ? 'none' : 'fade'}
       onShow={onShow}
       onRequestClose={onClose}
     >

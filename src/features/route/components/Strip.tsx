@@ -25,9 +25,12 @@ export function Strip({ departures: { list, shownAt, nameOf }, unmarkedDay, now,
   const { t, relativeDate } = useWording();
   const strip = useRef<FlatList<Journey>>(null);
   const scrolled = useRef(-Infinity);
-  const [firstDrawn] = useState(Math.max(0, shownAt - 1));
   const screenWidth = useWindowDimensions().width;
   const width = Math.round(TILE_WIDTH * useTimeWidth());
+  const [opening] = useState({
+    index: Math.max(0, shownAt - 1),
+    offset: { x: Math.max(0, shownAt * width - PEEK), y: 0 },
+  });
 
   function showChosen() {
     const left = shownAt * width;
@@ -48,7 +51,8 @@ export function Strip({ departures: { list, shownAt, nameOf }, unmarkedDay, now,
       data={list}
       keyExtractor={keyOf}
       getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-      initialScrollIndex={firstDrawn}
+      initialScrollIndex={opening.index}
+      contentOffset={opening.offset}
       initialNumToRender={5}
       windowSize={2}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x)}

@@ -22,7 +22,7 @@ export function StationPicker({ title, onPick, onClose }: Props) {
   );
 
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay instant title={title} onClose={onClose}>
       <StackScreen title={title} onClose={onClose}>
         <StationList onPick={pick} />
       </StackScreen>
