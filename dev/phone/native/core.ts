@@ -12,14 +12,19 @@ interface Exception {
   stack: { methodName: string; file: string; lineNumber: number }[];
 }
 
+/** React appends the whole tree of components to a message, after an empty line. */
+const describe = ({ message, stack }: Exception) =>
+  message.split('\n\n')[0] +
+  stack.map(at => `\n  at ${at.methodName} (${at.file}:${at.lineNumber})`).join('');
+
+const sizeOfPng = (png: Buffer) => ({ width: png.readUInt32BE(16), height: png.readUInt32BE(20) });
+
 /** Of the oldest phones that the app runs on. */
 const SYSTEM_VERSIONS = { android: { Version: 24 }, ios: { osVersion: '15.1', interfaceIdiom: 'phone' } };
 
 /** React Native's own native modules. */
 export function coreModules({ js, phone, surface }: App) {
   const { platform, screen } = phone.model;
-  const sizeOfPng = (uri: string) =>
-    [16, 20].map(at => phone.disk.read(uri.replace('file://', '')).readUInt32BE(at));
   return {
     // Each flag keeps its default.
     NativeReactNativeFeatureFlagsCxx: ignoringAllBut({}),
@@ -35,15 +40,7 @@ export function coreModules({ js, phone, surface }: App) {
     }),
     SourceCode: constants({ scriptURL: null }),
     DeviceInfo: constants({ Dimensions: { window: screen, screen } }),
-    ExceptionsManager: {
-      reportException: ({ message, stack }: Exception) =>
-        js.complain(
-          [
-            message.split('\n\n')[0],
-            ...stack.map(at => `  at ${at.methodName} (${at.file}:${at.lineNumber})`),
-          ].join('\n'),
-        ),
-    },
+    ExceptionsManager: { reportException: (exception: Exception) => js.complain(describe(exception)) },
     KeyboardObserver: EMITTER,
     LinkingManager: EMITTER,
     AppState: { ...EMITTER, ...constants({ initialAppState: 'active' }), ...ignoring('getCurrentAppState') },
@@ -51,8 +48,8 @@ export function coreModules({ js, phone, surface }: App) {
     StatusBarManager: ignoringAllBut(constants({})),
     ImageLoader: {
       getSize: js.promising((uri: string) => {
-        const [width, height] = sizeOfPng(uri);
-        return platform === 'ios' ? [width, height] : { width, height };
+        const size = sizeOfPng(phone.disk.read(uri.replace('file://', '')));
+        return platform === 'ios' ? [size.width, size.height] : size;
       }),
     },
     PermissionsAndroid: {

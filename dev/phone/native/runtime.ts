@@ -3,7 +3,7 @@ import type { Clock } from './clock';
 
 type Job = (...args: unknown[]) => void;
 
-export const FRAME_MS = 16;
+const FRAME_MS = 16;
 const WARNING_LEVEL = 2;
 
 /** Running any script also runs the context's waiting microtasks. */
