@@ -13,8 +13,15 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  /** Without a journey, it opens on the query's own. `placeName` is where the rider is bound, beyond the station. */
-  RouteResult: { query: Query; journey?: Journey; placeName?: string };
+  RouteResult: {
+    query: Query;
+    /** Without one, it opens on the query's own. */
+    journey?: Journey;
+    /** Where the rider is bound, beyond the station. */
+    placeName?: string;
+    /** The minute and the dataset of asking. A result that was drawn ahead at others is drawn afresh. */
+    stamp?: string;
+  };
   /** Without a time, it shows departures from now. With a line and a direction, it opens filtered to them. */
   StationTimetable: { stationId: string; at?: Minute; lineId?: string; direction?: string };
   Nearest: undefined;

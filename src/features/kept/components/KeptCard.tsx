@@ -1,6 +1,6 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { LineChip, useWording } from '../../../components/common';
 import { IconButton, Text, Touch } from '../../../components/ui';
@@ -27,7 +27,7 @@ function nextStep(wording: Wording, itinerary: Itinerary, now: Minute) {
   };
 }
 
-export function KeptCard({ kept, now }: { kept: Kept; now: Minute }) {
+export const KeptCard = memo(({ kept, now }: { kept: Kept; now: Minute }) => {
   const wording = useWording();
   const { t } = wording;
   const dataset = useDataset();
@@ -65,7 +65,7 @@ export function KeptCard({ kept, now }: { kept: Kept; now: Minute }) {
       <IconButton label={t('route.dismiss', { route })} glyph={faXmark} onPress={() => dismiss(kept)} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colours => ({
   card: {

@@ -16,6 +16,7 @@ import { useSettings } from '../../../store/useSettings';
 import { StationPicker } from '../../stations';
 import { stillCurrent, TimeSheet } from '../../time';
 import { PROMPTS } from '../components/Form';
+import { useOpenResult } from '../hooks/useOpenResult';
 import { PlanView } from './PlanScreen.view';
 
 export function PlanScreen() {
@@ -34,10 +35,18 @@ export function PlanScreen() {
   const kind = when === 'now' ? 'depart' : form.kind;
   const modes = form.modes ?? ownModes;
 
+  const asked = () =>
+    origin &&
+    destination && {
+      query: queryFor({ originId: origin.id, destinationId: destination.id, modes }, when, kind),
+      placeName: form.placeName,
+    };
+  const openResult = useOpenResult(editing || origin === destination ? undefined : asked());
+
   function find() {
-    if (!origin || !destination) return setEditing(origin ? 'destinationId' : 'originId');
-    const query = queryFor({ originId: origin.id, destinationId: destination.id, modes }, when, kind);
-    navigation.navigate('RouteResult', { query, placeName: form.placeName });
+    const params = asked();
+    if (params) openResult(params);
+    else setEditing(origin ? 'destinationId' : 'originId');
   }
 
   return (

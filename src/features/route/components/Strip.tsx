@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useWording } from '../../../components/common';
 import { space } from '../../../theme';
 import { dayOf, type Day, type Minute } from '../../../transit/clock';
@@ -13,6 +13,7 @@ import { StripTile } from './StripTile';
 const TILE_WIDTH = 2.5;
 /** How much of the tile before the chosen one shows, as a sign that there are earlier ones. */
 const PEEK = space.l;
+const DRAWN_AHEAD = 2;
 
 interface Props {
   departures: Departures;
@@ -21,57 +22,59 @@ interface Props {
   onChoose(journey: Journey): void;
 }
 
+/** Its tiles are of one width, so it draws just those near the view, with none of a list's measuring passes. */
 export function Strip({ departures: { list, shownAt, nameOf }, unmarkedDay, now, onChoose }: Props) {
   const { t, relativeDate } = useWording();
-  const strip = useRef<FlatList<Journey>>(null);
-  const scrolled = useRef(-Infinity);
+  const strip = useRef<ScrollView>(null);
   const screenWidth = useWindowDimensions().width;
   const width = Math.round(TILE_WIDTH * useTimeWidth());
-  const [opening] = useState({
-    index: Math.max(0, shownAt - 1),
-    offset: { x: Math.max(0, shownAt * width - PEEK), y: 0 },
-  });
+  const scrolled = useRef(-Infinity);
+  const home = Math.max(0, Math.min(shownAt * width - PEEK, list.length * width + space.s - screenWidth));
+  const [opening] = useState({ x: home, y: 0 });
+  const [leftmost, setLeftmost] = useState(Math.floor(home / width));
 
-  function showChosen() {
+  useLayoutEffect(() => {
     const left = shownAt * width;
     const isInView = left >= scrolled.current && left + width <= scrolled.current + screenWidth;
-    if (!isInView) strip.current?.scrollToOffset({ offset: left - PEEK, animated: false });
-  }
-  useEffect(showChosen, [shownAt, width, screenWidth]);
+    if (!isInView) strip.current?.scrollTo({ x: home, animated: false });
+  }, [shownAt, width, screenWidth, home]);
 
+  const first = Math.max(0, leftmost - DRAWN_AHEAD);
+  const drawn = list.slice(first, leftmost + Math.ceil(screenWidth / width) + DRAWN_AHEAD);
   return (
-    <FlatList
+    <ScrollView
       ref={strip}
       horizontal
       role="radiogroup"
       aria-label={t('route.departures')}
       style={styles.strip}
-      contentContainerStyle={styles.tiles}
+      contentContainerStyle={{ width: list.length * width + space.s, paddingLeft: first * width }}
+      contentOffset={opening}
       showsHorizontalScrollIndicator={false}
-      data={list}
-      keyExtractor={keyOf}
-      getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
-      initialScrollIndex={opening.index}
-      contentOffset={opening.offset}
-      initialNumToRender={5}
-      windowSize={2}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x)}
-      renderItem={({ item, index }) => (
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.x;
+        setLeftmost(Math.floor(scrolled.current / width));
+      }}
+    >
+      {drawn.map((journey, i) => (
         <StripTile
-          journey={item}
+          key={keyOf(journey)}
+          journey={journey}
           width={width}
-          chosen={index === shownAt}
-          gone={hasLeft(item, now)}
-          name={nameOf(item)}
-          date={dayOf(item.depart) === unmarkedDay ? undefined : relativeDate(dayOf(item.depart), dayOf(now))}
+          chosen={first + i === shownAt}
+          gone={hasLeft(journey, now)}
+          name={nameOf(journey)}
+          date={
+            dayOf(journey.depart) === unmarkedDay
+              ? undefined
+              : relativeDate(dayOf(journey.depart), dayOf(now))
+          }
           onChoose={onChoose}
         />
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginTop: -space.xs },
-  tiles: { paddingRight: space.s, paddingBottom: space.s },
-});
+const styles = StyleSheet.create({ strip: { flexGrow: 0, marginTop: -space.xs, marginBottom: space.s } });

@@ -20,8 +20,8 @@ const opening = (query: Query, journey?: Journey) => ({
   chosen: journey ?? openingJourney(useDataset.getState(), query, currentMinute()),
 });
 
-/** The journey on show, which is kept for the rider and follows a new dataset. Nothing if there is no route. */
-export function useResult(params: StackParams['RouteResult']) {
+/** The journey on show, which follows a new dataset, and is kept once it is opened. Nothing if there is no route. */
+export function useResult(params: StackParams['RouteResult'], isOpen: boolean) {
   const { placeName } = params;
   const dataset = useDataset();
   const [{ query, chosen }, setOpened] = useState(() => opening(params.query, params.journey));
@@ -41,8 +41,8 @@ export function useResult(params: StackParams['RouteResult']) {
   // A changed journey is kept as it was chosen, so that the rider goes on being told.
   const toKeep = upset?.kind === 'cancelled' ? itinerary?.journey : chosen;
   useEffect(() => {
-    if (toKeep) keep({ query, journey: toKeep, placeName });
-  }, [query, toKeep, placeName]);
+    if (isOpen && toKeep) keep({ query, journey: toKeep, placeName });
+  }, [isOpen, query, toKeep, placeName]);
 
   return {
     query,

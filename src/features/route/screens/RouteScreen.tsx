@@ -1,5 +1,6 @@
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
-import { useCallback, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext, useState } from 'react';
 import { Share } from 'react-native';
 import { Page, showToast, StackScreen, useWording } from '../../../components/common';
 import { IconButton } from '../../../components/ui';
@@ -27,18 +28,20 @@ function Answer({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
   const { t } = wording;
   const dataset = useDataset();
   const now = useNow();
-  const { query, itinerary, upset, choose, ask } = useResult(params);
+  const { query, itinerary, upset, choose, ask } = useResult(params, navigation.isFocused());
   const [editsExtra, setEditsExtra] = useState(false);
   const editExtra = useCallback(() => setEditsExtra(true), []);
   const fitsBar = !isLargeText(useTimeWidth());
   const known = dataset.hasEnds(query);
 
+  // The screen's own navigation object changes as it opens, which would draw the whole timeline again.
+  const root = useContext(NavigationContainerRefContext);
   const openStation = useCallback(
     ({ stationId, at, heading }: Call) => {
       const { lineId, direction } = heading();
-      navigation.navigate('StationTimetable', { stationId, at, lineId, direction });
+      root?.navigate('StationTimetable', { stationId, at, lineId, direction });
     },
-    [navigation],
+    [root],
   );
 
   function switchOn(needed: Mode[]) {
@@ -95,6 +98,6 @@ function Answer({ route: { params }, navigation }: ScreenProps<'RouteResult'>) {
 
 export const RouteScreen = (props: ScreenProps<'RouteResult'>) => (
   <TimeWidthProvider>
-    <Answer {...props} />
+    <Answer key={JSON.stringify(props.route.params)} {...props} />
   </TimeWidthProvider>
 );
