@@ -1,6 +1,6 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { LongList, useWording } from '../../../components/common';
 import { EmptyState } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
@@ -9,9 +9,26 @@ import { useRecentStations } from '../useRecentStations';
 import { HeadingRow, StationRow } from './PickerRows';
 import { SearchField } from './SearchField';
 
+const ABOVE_KEYBOARD = 5;
+
 const typeOf = (item: PickerItem) => (item.kind === 'station' ? 'station' : 'heading');
 
-export function StationList({ onPick }: { onPick(stationId: string, placeName?: string): void }) {
+interface Props {
+  onPick(stationId: string, placeName?: string): void;
+}
+
+/** A row under the keyboard follows a key a draw after those in view. */
+function Row({
+  onPick,
+  isInView,
+  ...latest
+}: Props & { item: PickerItem; query: string; isInView: boolean }) {
+  const before = { item: useDeferredValue(latest.item), query: useDeferredValue(latest.query) };
+  const { item } = isInView || before.query === latest.query ? latest : before;
+  return item.kind === 'station' ? <StationRow {...item} onPick={onPick} /> : <HeadingRow {...item} />;
+}
+
+export function StationList({ onPick }: Props) {
   const wording = useWording();
   const { t } = wording;
   const dataset = useDataset();
@@ -23,9 +40,8 @@ export function StationList({ onPick }: { onPick(stationId: string, placeName?: 
     [query, dataset, wording, recentIds],
   );
   const draw = useCallback<ListRenderItem<PickerItem>>(
-    ({ item }) =>
-      item.kind === 'station' ? <StationRow {...item} onPick={onPick} /> : <HeadingRow {...item} />,
-    [onPick],
+    ({ item, index }) => <Row item={item} query={query} isInView={index < ABOVE_KEYBOARD} onPick={onPick} />,
+    [onPick, query],
   );
 
   return (
