@@ -26,6 +26,14 @@ body,
   overflow: hidden;
 }
 
+/* A phone keeps a covered screen's layout. With none, a list finds its rows 0 high and draws them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  opacity: 0;
+  z-index: -1;
+}
+
 .workbench {
   flex: 1;
   display: flex;

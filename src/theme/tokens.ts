@@ -30,3 +30,5 @@ export const radius = { badge: 6, card: 12, overlay: 18, form: 20, pill: 999 };
 export const size = { chip: 24, target: 44, action: 48, button: 54, bar: 56 };
 export const floating = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' };
 export const MOTION_MS = 250;
+/** What a rider has left alone this long is likely to be their choice, so its answer is drawn ahead. */
+export const AT_REST_MS = 150;

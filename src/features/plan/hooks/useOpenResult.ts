@@ -3,9 +3,7 @@ import { useCallback } from 'react';
 import type { StackParams } from '../../../navigation/types';
 import { useDataset } from '../../../store/useDataset';
 import { currentMinute } from '../../../store/useNow';
-
-/** A form that has stood still this long is likely to be sent as it is. */
-const AT_REST_MS = 150;
+import { AT_REST_MS } from '../../../theme';
 
 type Params = StackParams['RouteResult'];
 

@@ -8,10 +8,12 @@ interface Props {
   title: string;
   /** With the name of the place that the station was listed under, if any. */
   onPick(stationId: string, placeName?: string): void;
+  /** Told the best match once typing has left only a few. */
+  onLikely?(stationId: string): void;
   onClose(): void;
 }
 
-export function StationPicker({ title, onPick, onClose }: Props) {
+export function StationPicker({ title, onPick, onLikely, onClose }: Props) {
   const pick = useCallback(
     (id: string, placeName?: string) => {
       rememberStation(id);
@@ -24,7 +26,7 @@ export function StationPicker({ title, onPick, onClose }: Props) {
   return (
     <Overlay instant title={title} onClose={onClose}>
       <StackScreen title={title} onClose={onClose}>
-        <StationList onPick={pick} />
+        <StationList onPick={pick} onLikely={onLikely} />
       </StackScreen>
     </Overlay>
   );

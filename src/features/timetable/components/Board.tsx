@@ -61,6 +61,7 @@ export function Board({ subject, rows, from, now, askedDay, isDirectionChosen, o
       {...watching}
       subject={`${subject} ${from}`}
       data={items}
+      tabIndex={0}
       getItemType={kindOf}
       renderItem={draw}
       contentContainerStyle={styles.list}

@@ -11,6 +11,8 @@ import type { Field } from '../components/StationCard';
 import { setTimetableStation, useTimetableStation } from '../useTimetableStation';
 import { TimetableView } from './TimetableScreen.view';
 
+const ALL_TRAINS: BoardFilter = {};
+
 /** The time and the filter are those that it opens with. */
 interface Props extends BoardFilter {
   stationId?: string;
@@ -25,12 +27,17 @@ function Timetable({ stationId, at, lineId, direction, onStation }: Props) {
   const [filter, setFilter] = useState<BoardFilter>({ lineId, direction });
   const [chosen, setChosen] = useState<When>();
   const [editing, setEditing] = useState<Field>();
+  // Its board is drawn under the picker, so that the tap only has to uncover it.
+  const [likelyId, setLikelyId] = useState<string>();
   const when = chosen === undefined ? (at ?? 'now') : stillCurrent(chosen, now);
 
-  const close = useCallback(() => setEditing(undefined), []);
+  const close = useCallback(() => {
+    setEditing(undefined);
+    setLikelyId(undefined);
+  }, []);
   const pick = useCallback(
     (id: string) => {
-      setFilter({});
+      setFilter(ALL_TRAINS);
       onStation(id);
     },
     [onStation],
@@ -39,14 +46,16 @@ function Timetable({ stationId, at, lineId, direction, onStation }: Props) {
   return (
     <>
       <TimetableView
-        station={dataset.findStation(stationId)}
+        station={dataset.findStation(likelyId ?? stationId)}
         when={when}
         now={now}
-        filter={filter}
+        filter={likelyId ? ALL_TRAINS : filter}
         onFilter={setFilter}
         onEdit={setEditing}
       />
-      {editing === 'station' && <StationPicker title={t('stations.choose')} onPick={pick} onClose={close} />}
+      {editing === 'station' && (
+        <StationPicker title={t('stations.choose')} onPick={pick} onLikely={setLikelyId} onClose={close} />
+      )}
       {editing === 'when' && <TimeSheet when={when} onConfirm={setChosen} onClose={close} />}
     </>
   );
