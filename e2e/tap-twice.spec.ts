@@ -31,8 +31,8 @@ const SCREENS = {
   Feedback: ['Settings', /feedback/i],
 };
 
-/** Controls that are meant to count every tap. */
-const REPEATS = /by one$|^Zoom/;
+/** Controls that count every tap, and the one after which the system’s own prompt takes the next. */
+const REPEATS = /by one$|^Zoom|^Continue$/;
 const CONTROLS =
   ':is(button, [role=radio], [role=checkbox], [role=tab], [role=switch]):not([disabled], [aria-hidden=true] *)';
 
@@ -48,7 +48,10 @@ const stateOf = page =>
         records: Object.entries(localStorage)
           .filter(([key]) => key.startsWith('sambung.'))
           .sort()
-          .map(([key, text]) => [key, JSON.parse(text).data]),
+          .map(([key, text]) => [
+            key,
+            JSON.parse(text, (field, value) => (field === 'localPath' ? Boolean(value) : value)).data,
+          ]),
         screen: named('[role=heading]'),
         switches: named('[aria-checked=true], [aria-selected=true], [aria-expanded=true]'),
       });

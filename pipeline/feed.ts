@@ -3,7 +3,7 @@ import { closedStations } from '../data/operators';
 import { fromServiceTime } from '../src/transit/clock';
 import type { Edge, Link, ServiceTime, Trip } from '../src/transit/model';
 
-export interface Call {
+export interface StopTime {
   stationId: string;
   time: ServiceTime;
   /** Past that minute. The GTFS feed keeps them, and the dataset drops them. */
@@ -13,7 +13,7 @@ export interface Call {
 }
 
 export interface FeedTrip extends Trip {
-  stops: Call[];
+  stops: StopTime[];
 }
 
 /** A timetable of the whole network, wherever it came from. */

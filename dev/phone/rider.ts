@@ -5,10 +5,10 @@ import type { Phone } from './phone';
 const TAP_MS = 80;
 const HOLD_MS = 800;
 
-/** A view and those in it, less the screens under the top one and the tabs that are not open. */
+/** A view and those in it, less the screens under the top one, one drawn ahead and the other tabs. */
 function uncovered(view: View): View[] {
-  if (view.props.activityState === 0) return [];
-  const children = view.type === 'RNSScreenStack' ? view.children.slice(-1) : view.children;
+  const active = view.children.filter(child => child.props.activityState !== 0);
+  const children = view.type === 'RNSScreenStack' ? active.slice(-1) : active;
   return [view, ...children.flatMap(uncovered)];
 }
 
@@ -24,7 +24,7 @@ export class Rider {
   }
 
   /** A sheet or a dialog covers all the rest. What must be scrolled to counts as within reach. */
-  private get reachable(): View[] {
+  get reachable(): View[] {
     const views = uncovered(this.phone.app.surface.root);
     const modal = views.filter(isModal).at(-1);
     return modal ? uncovered(modal) : views;

@@ -1,5 +1,6 @@
 import { fromServiceTime } from '../../src/transit/clock';
 import type { Pattern } from '../../src/transit/dataset/format';
+import { packTiming } from '../../src/transit/dataset/timing';
 import type { DayType, Trip } from '../../src/transit/model';
 
 /** The trips that one train runs with riders aboard, in order. */
@@ -69,12 +70,12 @@ export function packPattern(
   lineOf: (id: string) => number,
   stationOf: (id: string) => number,
 ): Pattern {
-  const timings = new Map<string, { index: number; gaps: number[] }>();
+  const timings = new Map<string, number>();
   function timingOf(run: Run) {
-    const gaps = gapsOf(timesOf(run));
-    const timing = timings.get(gaps.join()) ?? { index: timings.size, gaps };
-    timings.set(gaps.join(), timing);
-    return timing.index;
+    const timing = packTiming(gapsOf(timesOf(run)));
+    const index = timings.get(timing) ?? timings.size;
+    timings.set(timing, index);
+    return index;
   }
   function trainsOn(dayType: DayType) {
     const running = runs.filter(([trip]) => trip.dayType === dayType);
@@ -93,7 +94,7 @@ export function packPattern(
       line: lineOf(trip.lineId),
       stations: trip.stops.map(stop => stationOf(stop.stationId)),
     })),
-    timings: [...timings.values()].map(timing => timing.gaps),
+    timings: [...timings.keys()],
     weekday,
     weekend,
   };

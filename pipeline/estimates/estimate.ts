@@ -4,18 +4,18 @@ import * as v from 'valibot';
 import { fromServiceTime, toServiceTime } from '../../src/transit/clock';
 import { DAY_TYPES, type Trip } from '../../src/transit/model';
 import { withoutClosedStations, type Feed } from '../feed';
-import { evenOut, type Train } from './spacing';
+import { evenOut, type EstimatedTrain } from './spacing';
 import { partsBetween, SUMMARY_FILE, type SummaryRow } from './summary';
 
-interface Call {
+interface StopOffset {
   stationId: string;
   offset: number;
 }
 
 /** The calls under each number that the train runs as. */
-function sectionsOf(row: SummaryRow): Call[][] {
+function sectionsOf(row: SummaryRow): StopOffset[][] {
   const words = row.calls.split(/\s+/);
-  const sections: Call[][] = [];
+  const sections: StopOffset[][] = [];
   for (let i = 0, offset = 0; i < words.length; offset += Number(words[i + 1]), i += 2) {
     if (i === 0 || words[i] === words[i - 2]) sections.push([]);
     sections[sections.length - 1].push({ stationId: words[i], offset });
@@ -23,7 +23,7 @@ function sectionsOf(row: SummaryRow): Call[][] {
   return sections;
 }
 
-function trainsOf(row: SummaryRow, sections: Call[][]): Train[] {
+function trainsOf(row: SummaryRow, sections: StopOffset[][]): EstimatedTrain[] {
   const [first, last] = [row.first, row.last].map(fromServiceTime);
   const calls = sections.flat();
   const hops = new Map(

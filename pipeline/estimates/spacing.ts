@@ -1,5 +1,5 @@
 /** An estimated train. It may be moved, but not outside its pattern's first and last. */
-export interface Train {
+export interface EstimatedTrain {
   start: number;
   earliest: number;
   latest: number;
@@ -11,14 +11,14 @@ export interface Train {
  * Patterns are summarised one by one, so their trains would bunch on a track that they share, where
  * real ones take turns. This evens each train out with its neighbours on the busiest hop that it runs.
  */
-export function evenOut(trains: Train[]) {
-  const tracks = new Map<string, { train: Train; offset: number }[]>();
+export function evenOut(trains: EstimatedTrain[]) {
+  const tracks = new Map<string, { train: EstimatedTrain; offset: number }[]>();
   for (const train of trains) {
     train.hops.forEach(
       (offset, hop) => tracks.get(hop)?.push({ train, offset }) ?? tracks.set(hop, [{ train, offset }]),
     );
   }
-  const settled = new Set<Train>();
+  const settled = new Set<EstimatedTrain>();
   for (const track of [...tracks.values()].sort((a, b) => b.length - a.length)) {
     const timeOf = ({ train, offset }: (typeof track)[number]) => train.start + offset;
     track.sort((a, b) => timeOf(a) - timeOf(b));

@@ -1,4 +1,4 @@
-import type { Call, FeedTrip } from '../feed';
+import type { StopTime, FeedTrip } from '../feed';
 import type { Service } from './calendar';
 import type { Folder } from './folder';
 import { readOptionalTable, readTable, type Row } from './table';
@@ -14,7 +14,7 @@ interface Listings {
 interface CallRow {
   row: Row;
   sequence: number;
-  call: Call;
+  call: StopTime;
   arrivesEarlier: boolean;
 }
 
@@ -39,7 +39,7 @@ function readCall(row: Row, stops: Listing<string>): CallRow {
 }
 
 /** By `stop_sequence`, never by time: two close stations may share a minute. */
-function inOrder(calls: CallRow[]): Call[] {
+function inOrder(calls: CallRow[]): StopTime[] {
   calls.sort((a, b) => a.sequence - b.sequence);
   calls.slice(1).forEach(({ row, sequence, call }, i) => {
     const before = calls[i];

@@ -7,7 +7,7 @@ import {
   toServiceTime,
   twoDigits,
 } from '../../src/transit/clock';
-import type { Call } from '../feed';
+import type { StopTime } from '../feed';
 
 // Indonesians write 05.07, but 0.25 is a spreadsheet's share of a day.
 const TIME = /^(?!0\.\d+$)(\d\d?)[:.]([0-5]\d)(?:[:.]([0-5]\d))?(?:\s*([ap])m)?$/i;
@@ -23,14 +23,14 @@ export function readSeconds(text: string): number {
   return (minutes < SERVICE_DAY_START ? minutes + DAY_MINUTES : minutes) * 60 + Number(second);
 }
 
-export const callAt = (stationId: string, seconds: number, exact = true): Call => ({
+export const callAt = (stationId: string, seconds: number, exact = true): StopTime => ({
   stationId,
   time: toServiceTime(Math.floor(seconds / 60)),
   seconds: seconds % 60,
   exact,
 });
 
-export const secondsOf = ({ time, seconds = 0 }: Call): number => fromServiceTime(time) * 60 + seconds;
+export const secondsOf = ({ time, seconds = 0 }: StopTime): number => fromServiceTime(time) * 60 + seconds;
 
 /** Jakarta's date at that moment, as "YYYY-MM-DD". */
 export const dateAt = (epochMs: number): string => dateOf(minuteAt(epochMs));
@@ -39,4 +39,4 @@ export const dateAt = (epochMs: number): string => dateOf(minuteAt(epochMs));
 export const earliest = (dates: string[]): string => [...dates].sort().at(0) ?? '';
 export const latest = (dates: string[]): string => [...dates].sort().at(-1) ?? '';
 
-export const writeTime = ({ time, seconds = 0 }: Call): string => `${time}:${twoDigits(seconds)}`;
+export const writeTime = ({ time, seconds = 0 }: StopTime): string => `${time}:${twoDigits(seconds)}`;

@@ -16,11 +16,11 @@ interface Stroke extends Run {
   /** How far to the right of the layout's positions it runs, to make room for another line. */
   shift: number;
   fewTrains: boolean;
-  calls: Call[];
+  calls: Crossing[];
 }
 
 /** Where a stroke passes a station, and each way on from there with the stations that lie along it. */
-interface Call {
+interface Crossing {
   stationId: string;
   line: Line;
   at: Point;
@@ -32,7 +32,7 @@ export interface Stop {
   name: string;
   at: Point;
   side: Side;
-  calls: Call[];
+  calls: Crossing[];
   lines: Line[];
   /** Lines meet or part here, or a walk starts. */
   isInterchange: boolean;
@@ -78,7 +78,7 @@ function strokeOf(run: Run, runs: Run[], layout: Layout): Stroke {
   return { ...run, path, shift, calls, fewTrains: stationIds.join(' ') in layout.fewTrains };
 }
 
-function oneWayOf({ stationId, line, ways }: Call, { stations }: Network): Stop['oneWay'] {
+function oneWayOf({ stationId, line, ways }: Crossing, { stations }: Network): Stop['oneWay'] {
   const rule = line.oneWay?.find(each => each.stationId === stationId);
   const towards = stations.find(({ id }) => id === rule?.towardsId);
   const way = towards && ways.find(({ stationIds }) => stationIds.includes(towards.id));

@@ -12,7 +12,7 @@ export const SIDES = {
 } as const;
 export type Side = keyof typeof SIDES;
 
-type Place = [x: number, y: number, label: Side];
+type Spot = [x: number, y: number, label: Side];
 /** Under two station ids with a space between: the corners on the way from the first to the second. */
 type Bends = Record<string, Point[] | undefined>;
 
@@ -26,11 +26,11 @@ export interface Layout {
   bay: Point;
   /** From the left edge to the right, with the sea above it. */
   coast: Point[];
-  stations: Record<string, Place>;
+  stations: Record<string, Spot>;
   bends: Bends;
   walkBends: Bends;
   /** Under the station ids of a branch that few trains take: where the note that says so goes. */
-  fewTrains: Record<string, Place>;
+  fewTrains: Record<string, Spot>;
 }
 
 export const layoutError = (advice: string) => new Error(`Edit data/mapLayout.ts: ${advice}`);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { toServiceTime } from '../../src/transit/clock';
+import { unpackTiming } from '../../src/transit/dataset/timing';
 import { DAY_TYPES, type DayType, type Trip } from '../../src/transit/model';
 import { withoutClosedStations } from '../feed';
 import type { Folder } from '../gtfs/folder';
@@ -10,7 +11,8 @@ const named = v.array(v.object({ id: v.string() }));
 const trains = v.object({ gaps: list, timings: list, numbers: v.array(v.string()) });
 const patternSchema = v.object({
   sections: v.array(v.object({ line: v.number(), stations: list })),
-  timings: v.array(list),
+  // Format 1 has lists of numbers.
+  timings: v.array(v.union([list, v.pipe(v.string(), v.transform(unpackTiming))])),
   weekday: trains,
   weekend: trains,
 });

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import * as v from 'valibot';
 import { DAY_TYPES } from '../../src/transit/model';
-import type { Call, FeedTrip } from '../feed';
+import type { StopTime, FeedTrip } from '../feed';
 import { AS_SPREADSHEETS_SAVE } from '../gtfs/table';
 import { callAt, dateAt, readSeconds } from '../gtfs/times';
 import { getJson, getText } from './http';
@@ -25,7 +25,7 @@ const listing = v.array(v.object({ name: v.string() }));
 const fileOf = ({ line, terminusId, dayType }: Way, stationId: string) =>
   `${codesOf(stationId)[0]}_${line.code}_${codesOf(terminusId)[0]}_${DAY_CODES[dayType]}.csv`;
 
-function readBoard(name: string, text: string, stationId: string): Call[] {
+function readBoard(name: string, text: string, stationId: string): StopTime[] {
   try {
     const rows = parse(text, AS_SPREADSHEETS_SAVE);
     if (rows.length === 0) throw new Error('the file is empty.');
@@ -37,7 +37,7 @@ function readBoard(name: string, text: string, stationId: string): Call[] {
 
 /** Row n of each station's file is the same train. */
 export async function readWay(way: Way, readFile: (name: string) => Promise<string>): Promise<FeedTrip[]> {
-  const boards: Call[][] = [];
+  const boards: StopTime[][] = [];
   for (const stationId of way.stationIds) {
     const name = fileOf(way, stationId);
     const board = readBoard(name, await readFile(name), stationId);

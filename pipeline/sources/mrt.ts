@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DAY_TYPES } from '../../src/transit/model';
-import type { Call } from '../feed';
+import type { StopTime } from '../feed';
 import { callAt, dateAt, readSeconds, secondsOf } from '../gtfs/times';
 import { getJson } from './http';
 import { shaped } from './shape';
@@ -29,14 +29,14 @@ const isStation = (row: unknown) =>
  * Follows each train to the next station's departure a plausible time later. Places in the lists
  * would not do: some trains start or end mid-line.
  */
-export function chain(boards: Call[][]): Call[][] {
-  const trains: Call[][] = [];
-  let running: Call[][] = [];
+export function chain(boards: StopTime[][]): StopTime[][] {
+  const trains: StopTime[][] = [];
+  let running: StopTime[][] = [];
   for (const board of boards) {
     const coming = running;
     let next = 0;
     running = board.map(call => {
-      const hop = (train: Call[]) => secondsOf(call) - secondsOf(train[train.length - 1]);
+      const hop = (train: StopTime[]) => secondsOf(call) - secondsOf(train[train.length - 1]);
       while (next < coming.length && hop(coming[next]) > HOP_SECONDS.most) next++;
       const train = next < coming.length && hop(coming[next]) >= HOP_SECONDS.least ? coming[next++] : [];
       if (train.length === 0) trains.push(train);
@@ -47,7 +47,7 @@ export function chain(boards: Call[][]): Call[][] {
   return trains;
 }
 
-function boardOf(way: Way, stationId: string, row?: StationRow): Call[] {
+function boardOf(way: Way, stationId: string, row?: StationRow): StopTime[] {
   const end = way.terminusId === way.line.stationIds[0] ? 'Start' : 'End';
   const times = row?.object.schedule[`${way.dayType}s${end}`].match(/[^;,\s]+/g) ?? [];
   if (times.length === 0) throw new Error(`${stationId} has no ${way.dayType} trains to ${way.terminusId}.`);

@@ -1,6 +1,6 @@
 import { secondsIntoTerminus } from '../../data/operators';
 import { DAY_TYPES, type DayType, type Line, type Mode } from '../../src/transit/model';
-import type { Call, FeedTrip } from '../feed';
+import type { StopTime, FeedTrip } from '../feed';
 import { callAt, secondsOf } from '../gtfs/times';
 import { linesOf } from './stations';
 
@@ -26,7 +26,7 @@ export const waysOf = (mode: Mode): Way[] =>
   );
 
 /** A train may end only where data/operators.ts says that trains do. Anywhere else, a time is missing or wrong. */
-function withArrival({ stationIds, terminusId, dayType }: Way, calls: Call[]): Call[] {
+function withArrival({ stationIds, terminusId, dayType }: Way, calls: StopTime[]): StopTime[] {
   const last = calls[calls.length - 1];
   if (last.stationId in secondsIntoTerminus && calls.length > 1) return calls;
   const nextId = stationIds[stationIds.indexOf(last.stationId) + 1] ?? terminusId;
@@ -37,7 +37,7 @@ function withArrival({ stationIds, terminusId, dayType }: Way, calls: Call[]): C
   throw new Error(`The ${dayType} ${last.time} from ${last.stationId} has no time at ${nextId}.`);
 }
 
-export function tripsOf(way: Way, trains: Call[][]): FeedTrip[] {
+export function tripsOf(way: Way, trains: StopTime[][]): FeedTrip[] {
   const { line, dayType, terminusId } = way;
   return trains.map((calls, i) => ({
     id: `${line.id}-${dayType}-to-${terminusId}-${String(i + 1).padStart(3, '0')}`,

@@ -1,6 +1,6 @@
 import { closedCalls } from '../../../data/krl';
 import { stationsOn, type DayType } from '../../../src/transit/model';
-import { isOpen, type Call, type FeedTrip } from '../../feed';
+import { isOpen, type StopTime, type FeedTrip } from '../../feed';
 import { callAt, readSeconds, secondsOf } from '../../gtfs/times';
 import { network } from '../../network';
 import { linesOf, newStation, stationsOf } from '../stations';
@@ -29,14 +29,14 @@ const byName = new Map(
 );
 const lines = linesOf('KRL').map(line => ({ id: line.id, stationIds: new Set(stationsOn(line)) }));
 
-function terminusOf({ destination, arrival }: BoardRow): Call {
+function terminusOf({ destination, arrival }: BoardRow): StopTime {
   const stationId = byName.get(squeezed(destination.replace(/\sVIA\s.*/i, '')));
   if (!stationId) throw newStation('KRL', destination);
   return callAt(stationId, readSeconds(arrival));
 }
 
 /** A train on its way to or from the depot is listed under its usual line, even on another's track. */
-function lineOf({ trainNo, lineId }: BoardRow, calls: Call[]): string {
+function lineOf({ trainNo, lineId }: BoardRow, calls: StopTime[]): string {
   const fitting = lines.filter(line => calls.every(call => line.stationIds.has(call.stationId)));
   if (fitting.length === 0) {
     const stations = calls.map(call => call.stationId).join(', ');
@@ -46,9 +46,9 @@ function lineOf({ trainNo, lineId }: BoardRow, calls: Call[]): string {
 }
 
 /** By time. Where two close stations share one, the track decides. */
-function inOrder(calls: Call[], lineId: string): Call[] {
+function inOrder(calls: StopTime[], lineId: string): StopTime[] {
   const timed = [...calls].sort((a, b) => secondsOf(a) - secondsOf(b));
-  function along(call: Call): number {
+  function along(call: StopTime): number {
     const before = timed.filter(other => secondsOf(other) < secondsOf(call)).at(-1);
     const after = timed.find(other => secondsOf(other) > secondsOf(call)) ?? call;
     return before ? stopsBetween(lineId, before, call) : -stopsBetween(lineId, call, after);
@@ -60,7 +60,7 @@ function tripOf(rows: BoardRow[], dayType: DayType): FeedTrip {
   const [{ trainNo }] = rows;
   const end = terminusOf(rows[0]);
   const disagreement = () => new Error(`The boards disagree on train ${trainNo}.`);
-  const calls = new Map<string, Call>();
+  const calls = new Map<string, StopTime>();
   for (const row of rows) {
     const [call, terminus] = [callAt(row.stationId, readSeconds(row.time)), terminusOf(row)];
     if (terminus.stationId !== end.stationId || terminus.time !== end.time) throw disagreement();

@@ -8,10 +8,10 @@ import { footText, type FootText } from './footText';
 import { rideText } from './rideText';
 import { dayNote, footnote, summaryText } from './summaryText';
 
-type Line = string | false | undefined;
+type MaybeText = string | false | undefined;
 
-const joined = (lines: Line[]) => lines.filter(Boolean).join('\n');
-const indented = (line: Line) => line && `    ${line}`;
+const joined = (lines: MaybeText[]) => lines.filter(Boolean).join('\n');
+const indented = (line: MaybeText) => line && `    ${line}`;
 
 function headline(wording: Wording, { journey, charges }: Itinerary, unmarkedDay: Day): string {
   const { times, shift, duration, facts } = summaryText(wording, journey, unmarkedDay);
@@ -19,14 +19,14 @@ function headline(wording: Wording, { journey, charges }: Itinerary, unmarkedDay
   return dotted(times, shift, duration, facts, total ? wording.rupiah(total) : undefined);
 }
 
-const footLines = (foot: FootText | undefined): Line[] =>
+const footLines = (foot: FootText | undefined): MaybeText[] =>
   foot
     ? [dotted(foot.walk, foot.wait), ...foot.steps.map((step, i) => `${i + 1}. ${step}`), foot.ifMissed].map(
         indented,
       )
     : [];
 
-function rideLines(wording: Wording, ride: Ride): Line[] {
+function rideLines(wording: Wording, ride: Ride): MaybeText[] {
   const { t, time, station } = wording;
   const { track, sections, warnings } = rideText(wording, ride);
   const lines = sections.flatMap(({ direction, line, train, length }, i) => {

@@ -57,8 +57,8 @@ const pattern = v.object({
     v.array(v.object({ line: index, stations: v.pipe(indexes, v.minLength(2)) })),
     v.nonEmpty(),
   ),
-  /** Minutes from each call to the next, across sections: the wait between two is one entry. */
-  timings: v.array(v.array(minutes)),
+  /** Minutes from each call to the next, across sections: the wait between two is one entry. See `timing.ts`. */
+  timings: v.array(v.pipe(v.string(), v.regex(/^[0-\u0b70]+$/))),
   weekday: trains,
   weekend: trains,
 });

@@ -1,6 +1,7 @@
 import { DAY_MINUTES, SERVICE_DAY_START } from '../clock';
 import { DAY_TYPES, stationsOn, type DayType } from '../model';
 import type { DatasetFile, Pattern } from './format';
+import { unpackTiming } from './timing';
 
 /** About 70 times today's weekday. It bounds the planner's memory. */
 const MAX_CALLS_A_DAY = 2_000_000;
@@ -68,7 +69,7 @@ function faultOfPattern(
   if (calls > MAX_CALLS_A_TRAIN) return `a train has over ${MAX_CALLS_A_TRAIN} calls`;
   if (pattern.timings.some(timing => timing.length !== calls - 1)) return 'a timing does not fit its stops';
 
-  const durations = pattern.timings.map(sum);
+  const durations = pattern.timings.map(timing => sum(unpackTiming(timing)));
   for (const dayType of DAY_TYPES) {
     const { gaps, timings, numbers, overtaken } = pattern[dayType];
     const fits =

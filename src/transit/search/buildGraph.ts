@@ -75,13 +75,10 @@ function approachOf({ approaches }: Stop, from: Stop) {
 }
 
 /** Notes, at each station of a pattern, its quickest run from the station before. */
-export function addApproaches({ timings }: Pattern, start: Node) {
+export function addApproaches(start: Node, quickestByHop: number[]) {
   for (let node = start; node.next; node = node.next) {
     const approach = approachOf(node.next.stop, node.stop);
-    const hop = start.departureSlot - node.departureSlot;
-    for (let t = timings.length - 1; t >= 0; t--) {
-      const minutes = timings[t][hop];
-      if (minutes < approach.length) approach.length = minutes;
-    }
+    const minutes = quickestByHop[start.departureSlot - node.departureSlot];
+    if (minutes < approach.length) approach.length = minutes;
   }
 }

@@ -1,5 +1,6 @@
 import { dayTypeOf, type DayKind } from '../calendar';
-import type { DatasetFile } from '../dataset/format';
+import type { DatasetFile, Pattern } from '../dataset/format';
+import { ZERO } from '../dataset/timing';
 import type { Station } from '../model';
 import { addApproaches, addNodes, buildStops } from './buildGraph';
 import type { Node, Stop, TrainGroup } from './graph';
@@ -24,15 +25,24 @@ export interface Schedule {
   targets: (Target | undefined)[];
 }
 
-/** Writes a group's timings into `minutesLeft` from `base` on, and returns where they end. */
-function addTrains(schedule: Schedule, { pattern, dayType, first, count }: TrainGroup, base: number): number {
+/** Writes a group's timings into `minutesLeft` from `base` on, and returns the quickest run of each hop. */
+function addTimings({ minutesLeft }: Schedule, { timings }: Pattern, base: number): number[] {
+  const quickest: number[] = new Array(timings[0].length).fill(Infinity);
+  for (let t = 0, offset = base; t < timings.length; t++, offset++) {
+    const timing = timings[t];
+    for (let hop = timing.length - 1, left = 0; hop >= 0; hop--) {
+      const minutes = timing.charCodeAt(hop) - ZERO;
+      minutesLeft[++offset] = left += minutes;
+      if (minutes < quickest[hop]) quickest[hop] = minutes;
+    }
+  }
+  return quickest;
+}
+
+/** `base` is where the group's timings start in `minutesLeft`. */
+function addTrains(schedule: Schedule, { pattern, dayType, first, count }: TrainGroup, base: number) {
   const { ends, timings, overtaken, minutesLeft } = schedule;
   const hops = pattern.timings[0].length;
-  let offset = base;
-  for (let t = 0; t < pattern.timings.length; t++, offset++) {
-    const timing = pattern.timings[t];
-    for (let hop = hops - 1, left = 0; hop >= 0; hop--) minutesLeft[++offset] = left += timing[hop];
-  }
   const trains = pattern[dayType];
   for (let i = 0, start = 0; i < count; i++) {
     const timing = base + trains.timings[i] * (hops + 1);
@@ -40,8 +50,9 @@ function addTrains(schedule: Schedule, { pattern, dayType, first, count }: Train
     ends[first + i] = (start += trains.gaps[i]) + minutesLeft[timing + hops];
   }
   for (let i = 0; i < trains.overtaken.length; i++) overtaken[first + trains.overtaken[i]] = 1;
-  return offset;
 }
+
+const slotsOf = ({ timings }: Pattern) => timings.length * (timings[0].length + 1);
 
 /** Each operator brings the trains of the timetable that it runs on this kind of day. */
 export function buildSchedule(file: DatasetFile, stations: Station[], kind: DayKind): Schedule {
@@ -56,11 +67,10 @@ export function buildSchedule(file: DatasetFile, stations: Station[], kind: DayK
     if (count === 0) return;
     const start = addNodes(file, pattern, stops, nodes);
     const group = { pattern, dayType, start, first: trainCount, count };
-    addApproaches(pattern, start);
     start.starting.push(group);
     groups.push(group);
     trainCount += count;
-    slotCount += pattern.timings.length * (start.arrivalSlot + 1);
+    slotCount += slotsOf(pattern);
   });
 
   const schedule: Schedule = {
@@ -74,7 +84,12 @@ export function buildSchedule(file: DatasetFile, stations: Station[], kind: DayK
     minutesLeft: new Uint16Array(slotCount),
     targets: [],
   };
-  groups.reduce((base, group) => addTrains(schedule, group, base), 0);
-  groups.forEach(({ first, count }, index) => schedule.groupOf.fill(index, first, first + count));
+  let base = 0;
+  groups.forEach((group, index) => {
+    addApproaches(group.start, addTimings(schedule, group.pattern, base));
+    addTrains(schedule, group, base);
+    schedule.groupOf.fill(index, group.first, group.first + group.count);
+    base += slotsOf(group.pattern);
+  });
   return schedule;
 }

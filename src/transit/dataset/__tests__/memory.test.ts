@@ -18,7 +18,7 @@ function shuttle({ line, stations }, calls, seed) {
   }
   const train = { gaps: [300], timings: [0], numbers: [''], overtaken: [] };
   const sections = [{ line, stations: Array.from({ length: calls }, next) }];
-  return { sections, timings: [Array(calls - 1).fill(1)], weekday: train, weekend: train };
+  return { sections, timings: ['1'.repeat(calls - 1)], weekday: train, weekend: train };
 }
 
 /** Fills the dataset to the size limit with such trains, and installs it in a process with a small heap. */
