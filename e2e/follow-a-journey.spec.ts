@@ -92,10 +92,23 @@ onRecordedFeed(() => {
     await search(app, 'krl-bjd', 'mrt-blm', '06:56');
     await shows(app, '07:00');
     await at(app, '07:01');
-    await app.tap('Not on it? Next: 07:05');
+    await app.tap('Not on it? Next from Bojonggede 07:05');
     await shows(app, '07:05', '08:30');
     await app.restart();
     await expect(app.button(/^(Get off|Board) at/)).toHaveText([/Board at Bojonggede at 07:05/]);
+  });
+
+  test('at a change the next step warns of a wrong train, and starting again by a slip can be undone', async ({
+    app,
+  }) => {
+    await search(app, 'krl-ac', 'krl-jis', '07:00');
+    await shows(app, '07:08');
+    await at(app, '07:25');
+    await expect(app.text(/^Take the 08:00 towards Jakarta Kota\s+Let the 07:30 go/)).toBeVisible();
+    await app.tap(/^Not on it/);
+    await shows(app, '07:38');
+    await app.tap(/^Undo/);
+    await shows(app, '07:08');
   });
 
   test('reaching Manggarai 12 minutes late, one tap goes on with the 08:05', async ({ app }) => {

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/services/waits';
 import { EXTRAS } from '../../src/transit/model';
-import type { Surface } from './native/surface';
 import { allOf } from './native/views';
 import type { Rider } from './rider';
 
@@ -13,12 +12,12 @@ const ROUTE_NAME = 'Kantor';
 const EXTRA = { minutes: EXTRAS[1] };
 
 /** A line's chip is the only rectangle that the Plan tab draws. */
-const chipSizes = (surface: Surface) =>
-  allOf(surface.root)
+const chipSizes = ({ reachable, phone }: Rider) =>
+  reachable
     .filter(
       view => view.type.startsWith('RNSVGSvgView') && allOf(view).some(({ type }) => type === 'RNSVGRect'),
     )
-    .map(view => surface.frameOf(view)!)
+    .map(view => phone.app.surface.frameOf(view)!)
     .map(({ width, height }) => `${width} × ${height}`);
 
 const planOffline: Chapter = (rider, look) => {
@@ -41,7 +40,7 @@ const planOffline: Chapter = (rider, look) => {
   rider.tap(t('time.confirmToday', { time: '07:00' }));
   look('Plan', '07:00');
   if (phone.model.screen.fontScale === 1) {
-    assert.deepEqual(chipSizes(phone.app.surface), ['24 × 24', '24 × 24']);
+    assert.deepEqual(chipSizes(rider), ['24 × 24', '24 × 24']);
   }
   rider.tap('MRT');
   rider.tap(t('plan.find'));

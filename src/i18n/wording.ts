@@ -7,8 +7,13 @@ import type { Ends } from '../transit/query';
 
 /** LRT Jakarta is another system, so ours always goes by its full name. */
 const SYSTEM_NAMES: Record<Mode, string> = { KRL: 'KRL', MRT: 'MRT', LRT: 'LRT Jabodebek' };
+const SHORT_PART = 14;
 
 export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/** Lets a dotted text wrap only at its dots and within its longer parts, so that "1 h 4 min" stays on one line. */
+export const wrappingAtDots = (text: string): string =>
+  dotted(...text.split(' · ').map(part => (part.length <= SHORT_PART ? part.replace(/ /g, '\u00a0') : part)));
 
 /**
  * On Hermes one phrase costs i18next about as much as a search. So each string is looked up once, and kept

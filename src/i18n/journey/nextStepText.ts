@@ -2,7 +2,7 @@ import type { Minute } from '../../transit/clock';
 import type { Itinerary, Ride } from '../../transit/itinerary';
 import type { Progress } from '../../transit/progress';
 import type { Wording } from '../wording';
-import { trackText } from './rideText';
+import { rideText, trackText } from './rideText';
 
 interface NextStep {
   /** "Get off at Manggarai", without its time. */
@@ -34,7 +34,11 @@ export function nextStepText(
     return { step: t('journey.setOffFrom', { station: station(journey.originId) }), at: journey.depart };
   }
   if (stage !== 'riding') {
-    const detail = t('journey.take', { train: trainOf(wording, rides[index]) });
+    const isWalk = approach !== undefined && approach.stationId !== leg.fromId;
+    const take = t(isWalk ? 'journey.walkAndTake' : 'journey.take', {
+      train: trainOf(wording, rides[index]),
+    });
+    const detail = [take, ...rideText(wording, rides[index]).warnings].join('\n');
     return { step: t('journey.boardAt', { station: station(leg.fromId) }), at: leg.depart, detail };
   }
   const following: Ride | undefined = rides[index + 1];

@@ -1,7 +1,7 @@
 import { faListUl } from '@fortawesome/free-solid-svg-icons/faListUl';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useWording } from '../../../components/common';
+import { showToast, useWording } from '../../../components/common';
 import { Icon, Text, Touch, type Action } from '../../../components/ui';
 import { useDataset } from '../../../store/useDataset';
 import { space, themedStyles } from '../../../theme';
@@ -10,14 +10,15 @@ import { dayOf } from '../../../transit/clock';
 import { plan } from '../../../transit/planner';
 import { hasLeft, isUnderWay } from '../../../transit/progress';
 import { leavingAt } from '../../../transit/query';
+import { keep } from '../../kept';
 import { useDepartures } from '../hooks/useDepartures';
 import type { Result } from '../result';
 import { AllDepartures } from './AllDepartures';
 import { Strip } from './Strip';
 
 /** The other departures, under the thumb. */
-export function Footer({ query, itinerary, now, onChoose, onAsk }: Result) {
-  const { t, time } = useWording();
+export function Footer({ query, itinerary, placeName, now, onChoose, onAsk }: Result) {
+  const { t, time, station } = useWording();
   const dataset = useDataset();
   const styles = useStyles();
   const { journey } = itinerary;
@@ -25,16 +26,27 @@ export function Footer({ query, itinerary, now, onChoose, onAsk }: Result) {
   const last = isNextMorning(query, journey, now) ? departures.lastBefore : departures.last;
   const [listsAll, setListsAll] = useState(false);
 
+  function goOnAsBefore() {
+    // The rider may have left this screen by now.
+    keep({ query, journey, placeName });
+    onAsk(query, journey);
+  }
+
   function nextDeparture(): Action | undefined {
     const fromNow = leavingAt(query, now);
     const [next] = plan(dataset, fromNow);
     if (!next) return undefined;
     const key = dayOf(next.depart) > dayOf(now) ? 'route.notOnItTomorrow' : 'route.notOnIt';
-    // A rider who has to arrive by a time still has to.
-    return {
-      label: t(key, { time: time(next.depart) }),
-      onPress: () => onAsk(query.kind === 'arrive' ? query : fromNow, next),
-    };
+    const origin = station(query.originId);
+    function startAgain() {
+      // A rider who has to arrive by a time still has to.
+      onAsk(query.kind === 'arrive' ? query : fromNow, next);
+      const isPastFirstTrain = isUnderWay(journey, now) && now > journey.legs[0].arrive;
+      if (!isPastFirstTrain) return;
+      const action = { label: t('saved.undo'), onPress: goOnAsBefore };
+      showToast({ text: t('route.startedAgain', { station: origin }), action });
+    }
+    return { label: t(key, { station: origin, time: time(next.depart) }), onPress: startAgain };
   }
 
   function lastDeparture(): Action | undefined {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../../components/common';
 import { Card, Icon, Text, Touch } from '../../../components/ui';
 import { spokenTimes, summaryText } from '../../../i18n/journey';
+import { wrappingAtDots } from '../../../i18n/wording';
 import { space } from '../../../theme';
 import { unmarkedDayOf } from '../../../transit/choices';
 import { totalOf } from '../../../transit/fares';
@@ -41,7 +42,7 @@ export function SummaryCard({ query, itinerary, now }: Result) {
               ink="accent"
             >{`${t('journey.leaves', { when: wording.countdown(minutesLeft) })} · `}</Text>
           )}
-          {facts}
+          {wrappingAtDots(facts)}
         </Text>
         {charges.length > 0 && (
           <Touch

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LineChip } from '../../../components/common';
 import { Icon, Text, Touch } from '../../../components/ui';
 import type { SectionText } from '../../../i18n/journey';
-import { dotted } from '../../../i18n/wording';
+import { dotted, wrappingAtDots } from '../../../i18n/wording';
 import { radius, space, themedStyles } from '../../../theme';
 import type { Line } from '../../../transit/model';
 import { isLargeText, useTimeWidth } from '../hooks/useTimeWidth';
@@ -18,8 +18,6 @@ interface Props {
   onToggle(): void;
 }
 
-const withUnitsAttached = (text: string) => text.replace(/(\d) /g, '$1\u00a0');
-
 export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
   const styles = useStyles();
   const isLarge = isLargeText(useTimeWidth());
@@ -32,7 +30,7 @@ export function TrainRow({ line, text, warnings, unfolded, onToggle }: Props) {
         <View style={isLarge ? styles.below : styles.beside}>
           <Text type="label">{text.direction}</Text>
           <Text type="caption" ink="quiet">
-            {dotted(text.line, text.train, withUnitsAttached(text.length))}
+            {wrappingAtDots(dotted(text.line, text.train, text.length))}
           </Text>
         </View>
         {folds && <Icon glyph={unfolded ? faChevronUp : faChevronDown} size={12} />}
