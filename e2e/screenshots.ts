@@ -8,8 +8,8 @@ import { App } from './support/app';
 import { tour } from './support/tour';
 
 const LOOKS = [
-  { locale: 'en', colorScheme: 'light', screens: ['plan', 'route', 'map'] },
-  { locale: 'id', colorScheme: 'dark', screens: ['time', 'timetable'] },
+  { locale: 'en', colorScheme: 'light', screens: ['plan-kept', 'route', 'route-all'] },
+  { locale: 'id', colorScheme: 'dark', screens: ['route-under-way', 'timetable'] },
 ];
 
 run(async () => {

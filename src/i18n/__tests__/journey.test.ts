@@ -105,6 +105,7 @@ describeWithRecords('on the feed of 2026-12-28', () => {
     ['krl-du', 'krl-pi', '21:20', 'This train does not stop at Poris. Ride on to Batu Ceper and come back.'],
     ['krl-pse', 'krl-bks', '17:30', 'Only trains towards Kampung Bandan stop at Pasar Senen.'],
     ['krl-pse', 'krl-kmt', '17:30', 'Your next train does not stop at Pasar Senen, so go to Kemayoran'],
+    ['krl-tng', 'krl-sud', '21:00', 'Let any earlier train to Duri go: it ends before Sudirman.'],
     ['krl-boo', 'krl-nmo', '07:00', 'Cross to the other platform, usually by the underpass.'],
   ])('%s to %s at %s says: %s', (from, to, time, words) => expect(real(from, to, time)).toContain(words));
 

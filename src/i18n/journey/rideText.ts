@@ -46,6 +46,7 @@ function sectionText(wording: Wording, section: Section): SectionText {
 function nameTrains({ t, time, sign }: Wording, trains: WrongTrain[], own: Heading): string {
   const signs = [...new Set(trains.map(train => sign(train.heading)))];
   if (signs.includes(sign(own))) {
+    if (trains.length > 2) return t('journey.anyEarlierTo', { sign: signs.join(t('journey.or')) });
     return t('journey.trainAt', { time: trains.map(train => time(train.at)).join(t('journey.or')) });
   }
   return trains.length === 1

@@ -101,7 +101,7 @@ const useStyles = themedStyles(colours => ({
     columnGap: space.s,
     paddingHorizontal: space.s + space.xs,
   },
-  link: { flexGrow: 1, flexBasis: '35%' },
+  link: { flexGrow: 1, flexBasis: '35%', paddingVertical: space.xs },
   linkText: { textAlign: 'right' },
   all: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2, maxWidth: '100%' },
 }));

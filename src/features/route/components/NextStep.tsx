@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useWording } from '../../../components/common';
 import { Text } from '../../../components/ui';
-import { nextStepText } from '../../../i18n/journey';
+import { footText, nextStepText } from '../../../i18n/journey';
 import { dotted } from '../../../i18n/wording';
 import { radius, space, themedStyles } from '../../../theme';
 import { clockText } from '../../../transit/clock';
@@ -13,6 +13,9 @@ export function NextStep({ itinerary, now }: Pick<Result, 'itinerary' | 'now'>) 
   const { t } = wording;
   const progress = progressOf(itinerary, now);
   const { step, at, detail } = nextStepText(wording, itinerary, progress);
+  // After the first change, the timeline's own steps lie below the fold.
+  const isAtLaterChange = progress.stage === 'onFoot' && progress.index > 1;
+  const steps = isAtLaterChange ? footText(wording, itinerary, progress.index)?.steps : undefined;
   return (
     <View accessible style={useStyles().card}>
       <Text type="caption" ink="onFilled" tabular>
@@ -24,6 +27,9 @@ export function NextStep({ itinerary, now }: Pick<Result, 'itinerary' | 'now'>) 
           : `${step} ${wording.countdown(at - now)}`}
       </Text>
       {detail !== undefined && <Text ink="onFilled">{detail}</Text>}
+      {steps?.map((line, i) => (
+        <Text key={line} type="step" ink="onFilled">{`${i + 1}. ${line}`}</Text>
+      ))}
     </View>
   );
 }
