@@ -18,7 +18,6 @@ async function arriveBy0830(app, now) {
   await app.set({ now: stamp(now) });
   await app.tap('Arrive today by 08:30');
   await expect(app.button('Arrive by: Today, 08:30 WIB')).toBeVisible();
-  await app.tap('Find route');
 }
 
 test('a saved route’s modes are for that search, and the rider’s own are back after a restart', async ({
@@ -37,6 +36,7 @@ test('a saved route’s modes are for that search, and the rider’s own are bac
 onRecordedFeed(() => {
   test('arriving by 08:30 opens on the 07:21, with the tight 07:29 beside it', async ({ app }) => {
     await arriveBy0830(app, '06:30');
+    await app.tap('Find route');
     await shows(app, '07:21');
     await expect(tile(app, /^07:29 .*tight at Manggarai/)).toBeInViewport();
     await tile(app, '07:29 –').tap();
@@ -44,7 +44,12 @@ onRecordedFeed(() => {
   });
 
   test('says when that can no longer be made, and shows the earliest arrival', async ({ app }) => {
-    await arriveBy0830(app, '07:44');
+    await arriveBy0830(app, '06:30');
+    // The result that was drawn ahead is neither kept nor shown once its train has left.
+    await app.page.locator('[aria-label^="Leave at 07:21"]').waitFor({ state: 'attached' });
+    expect(await app.storage()).not.toHaveProperty(['sambung.journeys']);
+    await app.set({ now: stamp('07:44') });
+    await app.tap('Find route');
     await expect(app.text('You can no longer arrive by 08:30. This is the earliest arrival.')).toBeVisible();
     await shows(app, '07:45');
   });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { TabScreen, useWording } from '../../../components/common';
+import { resultParams } from '../../../navigation/resultParams';
 import { useDataset } from '../../../store/useDataset';
 import { useNow } from '../../../store/useNow';
 import {
@@ -16,7 +17,7 @@ import { useSettings } from '../../../store/useSettings';
 import { StationPicker } from '../../stations';
 import { stillCurrent, TimeSheet } from '../../time';
 import { PROMPTS } from '../components/Form';
-import { useOpenResult } from '../hooks/useOpenResult';
+import { useResultAhead } from '../hooks/useResultAhead';
 import { PlanView } from './PlanScreen.view';
 
 export function PlanScreen() {
@@ -37,15 +38,16 @@ export function PlanScreen() {
 
   const asked = () =>
     origin &&
-    destination && {
-      query: queryFor({ originId: origin.id, destinationId: destination.id, modes }, when, kind),
-      placeName: form.placeName,
-    };
-  const openResult = useOpenResult(editing || origin === destination ? undefined : asked());
+    destination &&
+    resultParams(
+      queryFor({ originId: origin.id, destinationId: destination.id, modes }, when, kind),
+      form.placeName,
+    );
+  useResultAhead(editing || origin === destination ? undefined : asked());
 
   function find() {
     const params = asked();
-    if (params) openResult(params);
+    if (params) navigation.navigate('RouteResult', params);
     else setEditing(origin ? 'destinationId' : 'originId');
   }
 

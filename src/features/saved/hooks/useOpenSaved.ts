@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { showToast, useWording } from '../../../components/common';
+import { resultParams } from '../../../navigation/resultParams';
 import { useDataset } from '../../../store/useDataset';
 import { loadRoute, queryFor } from '../../../store/usePlanForm';
 import { reportRefusal } from '../actions';
@@ -25,7 +26,7 @@ export function useOpenSaved() {
       markUsed(bookmark.id).catch(reportRefusal);
       loadRoute(route);
       navigation.navigate('Tabs', { screen: 'Plan' });
-      navigation.navigate('RouteResult', { query: queryFor(route) });
+      navigation.navigate('RouteResult', resultParams(queryFor(route)));
     },
     [navigation, t],
   );
