@@ -71,15 +71,14 @@ function eachChange(
   }
   function changeAt(off: TrainAt, node: Node) {
     const departures = departuresOf(schedule, node);
-    for (
-      let i = firstFrom(departures, arrives(off, 0) + node.stop.changeMinutes);
-      i < departures.length;
-      i++
-    ) {
+    let i = firstFrom(departures, arrives(off, 0) + node.stop.changeMinutes);
+    while (i < departures.length) {
       const on = trainAt(departures[i] & TRAIN_MASK, node);
       visit(off, on);
       const suitsEveryRider = extraAllowed(off, on, 0) === MOST_EXTRA;
-      if (suitsEveryRider && !schedule.overtaken[on.train]) return;
+      if (schedule.overtaken[on.train]) i++;
+      else if (suitsEveryRider) return;
+      else i = firstFrom(departures, leaves(on, 0) + 1);
     }
   }
   schedule.groupOf.forEach((group, train) => {
