@@ -52,10 +52,7 @@ export async function tour(app, language, look) {
   await visit('route-all');
   await app.tap(t('common.close'));
   await app.set({ now: '2027-01-12T07:50' });
-  await app
-    .text(t('journey.byTimetable'))
-    .or(app.text(t('journey.byEstimate')))
-    .scrollIntoViewIfNeeded();
+  await app.text(t('route.late')).first().waitFor();
   await visit('route-under-way');
   await back();
   await visit('plan-kept');

@@ -13,7 +13,10 @@ export const dotted = (...parts: (string | false | undefined)[]): string => part
 
 /** Lets a dotted text wrap only at its dots and within its longer parts, so that "1 h 4 min" stays on one line. */
 export const wrappingAtDots = (text: string): string =>
-  dotted(...text.split(' · ').map(part => (part.length <= SHORT_PART ? part.replace(/ /g, '\u00a0') : part)));
+  text
+    .split(' · ')
+    .map(part => (part.length <= SHORT_PART ? part.replace(/ /g, '\u00a0') : part))
+    .join('\u00a0· ');
 
 /**
  * On Hermes one phrase costs i18next about as much as a search. So each string is looked up once, and kept
