@@ -27,7 +27,7 @@ test('theme and language apply at once, and a restart shows no frame of the old 
     }).observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
   });
   await app.restart();
-  expect(await page.evaluate(() => [...window.titles])).toEqual([`Mau ke mana? ${LIGHT_INK}`]);
+  expect(await page.evaluate(() => [...window.titles])).toEqual([`Ke mana? ${LIGHT_INK}`]);
 });
 
 test.describe('on an Indonesian phone', () => {

@@ -52,6 +52,10 @@ test.describe('on a small phone', () => {
       /Board at Bogor.*Bogor → Tebet/,
     ]);
     await expect(app.button('Find route')).toBeInViewport({ ratio: 1 });
+    await app.tap('Settings');
+    await app.role('radio', 'Bahasa Indonesia').tap();
+    await app.tap('Kembali');
+    await expect(app.button('Cari rute')).toBeInViewport({ ratio: 1 });
   });
 });
 

@@ -20,7 +20,7 @@ export const en = {
 
 export const id: typeof en = {
   tab: 'Rute',
-  title: 'Mau ke mana?',
+  title: 'Ke mana?',
   from: 'Dari',
   to: 'Ke',
   depart: 'Berangkat',

@@ -7,7 +7,10 @@ import { createStorage } from '../storage';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('react-native-device-info', () => ({ getVersion: () => '1.2.3', getBundleId: () => 'id.sambung.app' }));
+jest.mock('react-native-device-info', () => ({
+  getVersion: () => '1.2.3',
+  getBundleId: () => 'id.sambung.app',
+}));
 jest.mock('react-native-fs', () => ({ mkdir: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-localize', () => ({
