@@ -60,9 +60,10 @@ function oneWayNote({ t, name, onlyTowards }: Wording, { journey, rides }: Itine
 export function footnote(wording: Wording, itinerary: Itinerary): string {
   const { t, date, roughly } = wording;
   const { journey, dayKind, rides, lastWalk } = itinerary;
-  const timetable = roughly
-    ? t('journey.notLive')
-    : t('journey.scheduled', { date: date(journey.serviceDay), timetable: t(`journey.${dayKind}`) });
+  const timetable = t(roughly ? 'journey.estimated' : 'journey.scheduled', {
+    date: date(journey.serviceDay),
+    timetable: t(`journey.${dayKind}`),
+  });
   return [
     oneWayNote(wording, itinerary),
     rides.length > 0 && timetable,

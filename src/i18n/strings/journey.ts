@@ -14,7 +14,7 @@ export const en = {
   collectiveLeaveNote:
     '{{date}} is collective leave. We expect weekday times on KRL, and weekend times on MRT and LRT.',
   scheduled: 'Scheduled, not live. {{date}}: {{timetable}}, in Jakarta time (WIB).',
-  notLive: 'Times are not live, and are in Jakarta time (WIB).',
+  estimated: 'Estimated, not live. {{date}}: {{timetable}}, in Jakarta time (WIB).',
   walksEstimated: 'Minutes on foot are our estimates.',
   tracksChange: 'Tracks can change: check the signs.',
   boardAt: 'Board at {{station}}',
@@ -96,7 +96,7 @@ export const id: typeof en = {
   collectiveLeaveNote:
     '{{date}} cuti bersama. KRL diperkirakan memakai jadwal hari kerja, MRT dan LRT jadwal akhir pekan.',
   scheduled: 'Sesuai jadwal, bukan real-time. {{date}}: {{timetable}}, dalam WIB.',
-  notLive: 'Waktu dalam WIB, bukan real-time.',
+  estimated: 'Perkiraan, bukan real-time. {{date}}: {{timetable}}, dalam WIB.',
   walksEstimated: 'Lama jalan kaki adalah perkiraan kami.',
   tracksChange: 'Jalur bisa berubah, cek petunjuk di stasiun.',
   boardAt: 'Naik di {{station}}',
