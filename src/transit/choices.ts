@@ -1,9 +1,8 @@
 import { dawnOf, dayOf, serviceDayOf, type Day, type Minute } from './clock';
 import type { Dataset } from './dataset/open';
-import { bestToArriveBy, dayList, inListOrder, isAsGood } from './dayList';
+import { dayList, inListOrder, isAsGood } from './dayList';
 import { sameJourney, type Journey } from './journey';
-import { plan } from './planner';
-import { hasLeft } from './progress';
+import { arriveBy, plan } from './planner';
 import { leavingAt, type Query } from './query';
 import { offerOn } from './search';
 
@@ -17,15 +16,8 @@ const MORNING_MINUTES = 90;
  */
 export function openingJourney(dataset: Dataset, query: Query, now: Minute): Journey | undefined {
   if (query.kind === 'depart') return plan(dataset, query)[0];
-  const serviceDay = serviceDayOf(query.at);
-  const listed = dayList(dataset, query, serviceDay, { until: query.at });
-  const catchable = (listed.length > 0 ? listed : plan(dataset, query)).filter(
-    journey => !hasLeft(journey, now),
-  );
-  return (
-    bestToArriveBy(catchable, query.at) ??
-    plan(dataset, leavingAt(query, Math.max(now, dawnOf(serviceDay)))).sort((a, b) => a.arrive - b.arrive)[0]
-  );
+  const soonest = leavingAt(query, Math.max(now, dawnOf(serviceDayOf(query.at))));
+  return arriveBy(dataset, query, now)[0] ?? plan(dataset, soonest).sort((a, b) => a.arrive - b.arrive)[0];
 }
 
 /** Whether no later start that service day gets there. With estimated times nobody can say. */

@@ -1,4 +1,4 @@
-import { dayOf, serviceDayOf } from './clock';
+import { dayOf, serviceDayOf, type Minute } from './clock';
 import type { Dataset } from './dataset/open';
 import { bestToArriveBy, dayList } from './dayList';
 import type { Journey } from './journey';
@@ -18,12 +18,16 @@ function departAt(dataset: Dataset, query: Query): Journey[] {
   return [];
 }
 
-function arriveBy(dataset: Dataset, query: Query): Journey[] {
-  const best = bestToArriveBy(dayList(dataset, query, serviceDayOf(query.at), { until: query.at }), query.at);
+/** The best journey that arrives by the query's time, of those that leave at `earliest` or later. */
+export function arriveBy(dataset: Dataset, query: Query, earliest: Minute = -Infinity): Journey[] {
+  const isCatchable = (journey: Journey) => journey.depart >= earliest;
+  const listed = dayList(dataset, query, serviceDayOf(query.at), { until: query.at });
+  const best = bestToArriveBy(listed.filter(isCatchable), query.at);
   if (best) return [best];
   return departAt(dataset, query)
     .filter(journey => journey.legs.length === 0)
-    .map(walk => ({ ...walk, depart: query.at - (walk.arrive - walk.depart), arrive: query.at }));
+    .map(walk => ({ ...walk, depart: query.at - (walk.arrive - walk.depart), arrive: query.at }))
+    .filter(isCatchable);
 }
 
 /** The journeys on offer, the lead first. To arrive by a time there is one at most. */
