@@ -19,7 +19,7 @@ export interface Charge {
   peak?: boolean;
 }
 
-const trackOf = oncePer(({ track }: DistancePrices) => {
+const verticesOf = oncePer(({ track }: DistancePrices) => {
   const vertices = new Map<string, Vertex>();
   function vertexOf(id: string): Vertex {
     const vertex = vertices.get(id) ?? { index: vertices.size, approaches: [] };
@@ -37,7 +37,7 @@ const trackOf = oncePer(({ track }: DistancePrices) => {
 });
 
 function metresByTrack(prices: DistancePrices, fromId: string, toId: string): number {
-  const vertices = trackOf(prices);
+  const vertices = verticesOf(prices);
   const from = vertices.get(fromId);
   const to = vertices.get(toId);
   return from && to ? shortestTo(to, vertices.size)[from.index] : UNREACHABLE;

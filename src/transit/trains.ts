@@ -1,8 +1,9 @@
 import { midnightOf, type Day, type Minute } from './clock';
-import { buildCourse, type Course, type Heading } from './courses';
+import { buildCourse, type Heading } from './courses';
 import type { Dataset } from './dataset/open';
 import type { Journey, Leg } from './journey';
 import type { DayType } from './model';
+import { oncePer } from './once';
 import { departuresOf, firstFrom, timeAt, TRAIN_BITS, TRAIN_MASK } from './search/departures';
 import type { Node, TrainGroup } from './search/graph';
 import type { Schedule } from './search/schedule';
@@ -36,16 +37,12 @@ export interface Train {
   ride(stops: number): Section[];
 }
 
-const described = new WeakMap<TrainGroup, Course & { numbers: string[][] }>();
-
-function describe(dataset: Dataset, group: TrainGroup) {
-  let found = described.get(group);
-  if (!found) {
-    const numbers = group.pattern[group.dayType].numbers.map(list => list.split(','));
-    described.set(group, (found = { ...buildCourse(dataset, group.pattern), numbers }));
-  }
-  return found;
-}
+const describerOf = oncePer((dataset: Dataset) =>
+  oncePer(({ pattern, dayType }: TrainGroup) => ({
+    ...buildCourse(dataset, pattern),
+    numbers: pattern[dayType].numbers.map(list => list.split(',')),
+  })),
+);
 
 function trainAt(
   dataset: Dataset,
@@ -56,7 +53,7 @@ function trainAt(
 ): Train {
   const train = departure & TRAIN_MASK;
   const group = schedule.groups[schedule.groupOf[train]];
-  const { stationIds, sectionOf, skips, headingAt, numbers } = describe(dataset, group);
+  const { stationIds, sectionOf, skips, headingAt, numbers } = describerOf(dataset)(group);
   // Slots count back from the terminus, and calls on from the start.
   const firstSlot = group.start.departureSlot;
   const boarded = firstSlot - node.departureSlot;
@@ -121,6 +118,8 @@ export function trainsFrom(
   }
   return trains.sort((a, b) => a.at - b.at || (a.heading.destinationId < b.heading.destinationId ? -1 : 1));
 }
+
+export const minutesAboard = ({ calls }: Section): number => calls[calls.length - 1].at - calls[0].at;
 
 export function lastCallOf(sections: Section[]): Call {
   const { calls } = sections[sections.length - 1];

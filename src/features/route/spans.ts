@@ -1,4 +1,5 @@
 import { LONG_WAIT, type Itinerary, type Ride } from '../../transit/itinerary';
+import { minutesAboard } from '../../transit/trains';
 
 /** A stretch of the duration bar. */
 export type Span = { minutes: number } & (
@@ -16,10 +17,10 @@ function spansBefore({ approach, connection }: Ride): Span[] {
 }
 
 const spansAboard = ({ sections }: Ride) =>
-  sections.map(({ calls, heading }): Span => ({
+  sections.map((section): Span => ({
     kind: 'ride',
-    lineId: heading.lineId,
-    minutes: calls[calls.length - 1].at - calls[0].at,
+    lineId: section.heading.lineId,
+    minutes: minutesAboard(section),
   }));
 
 export const spansOf = ({ rides, lastWalk }: Itinerary): Span[] =>

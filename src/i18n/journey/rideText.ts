@@ -1,7 +1,7 @@
 import type { Heading } from '../../transit/courses';
 import type { Ride } from '../../transit/itinerary';
 import type { TrainSign } from '../../transit/model';
-import type { Section } from '../../transit/trains';
+import { minutesAboard, type Section } from '../../transit/trains';
 import { REASONS, type WrongTrain } from '../../transit/wrongTrains';
 import { dotted, type Wording } from '../wording';
 
@@ -33,7 +33,7 @@ export function trainText(
 
 function sectionText(wording: Wording, section: Section): SectionText {
   const { calls, heading } = section;
-  const minutes = calls[calls.length - 1].at - calls[0].at;
+  const minutes = minutesAboard(section);
   return {
     direction: wording.towards(heading.direction),
     line: wording.line(heading.lineId),
